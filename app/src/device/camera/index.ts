@@ -1,0 +1,3 @@
+export { QrCamera } from './QrCamera';
+export type { CameraAccess } from './types';
+export { useCameraAccess } from './useCameraAccess';

@@ -1,0 +1,12 @@
+export function watchConnection(
+  listener: (online: boolean) => void,
+): () => void {
+  const report = () => listener(navigator.onLine);
+  window.addEventListener('online', report);
+  window.addEventListener('offline', report);
+  report();
+  return () => {
+    window.removeEventListener('online', report);
+    window.removeEventListener('offline', report);
+  };
+}

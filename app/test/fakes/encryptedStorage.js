@@ -1,0 +1,22 @@
+import { lasting } from './lasting';
+
+/** Set `failure` to an error, and every call rejects with it. */
+export const encryptedStorage = lasting('encryptedStorage', () => ({
+  items: new Map(),
+  failure: null,
+}));
+
+async function open() {
+  if (encryptedStorage.failure) {
+    throw encryptedStorage.failure;
+  }
+  return encryptedStorage.items;
+}
+
+export const library = {
+  default: {
+    getItem: async key => (await open()).get(key) ?? null,
+    setItem: async (key, value) => (await open()).set(key, value),
+    removeItem: async key => (await open()).delete(key),
+  },
+};

@@ -1,0 +1,29 @@
+const parts = (globalThis.fakePhoneParts ??= new Map());
+
+/**
+ * State that belongs to the phone, and so outlives `jest.resetModules()`.
+ * Its `listeners` belong to the running app, and go when that restarts.
+ */
+export function lasting(name, create) {
+  if (!parts.has(name)) {
+    parts.set(name, { create, state: { listeners: new Set(), ...create() } });
+  }
+  return parts.get(name).state;
+}
+
+export function listen(state, listener) {
+  state.listeners.add(listener);
+  return () => state.listeners.delete(listener);
+}
+
+export function emit(state, event) {
+  return Promise.all([...state.listeners].map(listener => listener(event)));
+}
+
+export function dropListeners() {
+  parts.forEach(({ state }) => state.listeners.clear());
+}
+
+export function restoreDefaults() {
+  parts.forEach(({ state, create }) => Object.assign(state, create()));
+}
