@@ -1,0 +1,4 @@
+// The browser build talks to the server that it came from.
+export const DEFAULT_SERVER_ADDRESS = window.location.origin;
+
+export const CAN_CHOOSE_SERVER = false;

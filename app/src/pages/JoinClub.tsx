@@ -1,0 +1,59 @@
+import { joinSchema } from '@running-club/core';
+
+import { Button } from '@/components/Button';
+import { keyboards, TextField } from '@/components/form/TextField';
+import { Welcome } from '@/components/Welcome';
+import { useLeaving } from '@/hooks/useLeaving';
+import { useRemote } from '@/hooks/useRemote';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { joinClub, me } from '@/stores/account';
+import type { PageProps } from '@/type/routes';
+
+export function JoinClub({ navigation }: PageProps<'JoinClub'>) {
+  const account = useRemote(me).data;
+  const { signOut, requestDeletion } = useLeaving();
+  const form = useSchemaForm({
+    schema: joinSchema,
+    initial: { displayName: account?.displayName ?? '', joinCode: '' },
+    save: joinClub,
+  });
+
+  return (
+    <Welcome
+      title="Find your club"
+      caption="One code and you're in"
+      form={form}
+      action="Join the club"
+      links={
+        <>
+          <Button
+            look="link"
+            label="I'm setting up a new club"
+            onPress={() => navigation.navigate('FoundClub')}
+          />
+          <Button look="link" label="Sign out" onPress={signOut} />
+          <Button
+            look="link"
+            label="Request data deletion"
+            onPress={requestDeletion}
+          />
+        </>
+      }>
+      <TextField
+        control={form.control}
+        name="displayName"
+        label="Your name"
+        hint="Your managers and your group see it."
+        {...keyboards.name}
+      />
+      <TextField
+        control={form.control}
+        name="joinCode"
+        label="Join code"
+        hint="8 characters, from your club's organiser."
+        onSubmitEditing={form.submit}
+        {...keyboards.code}
+      />
+    </Welcome>
+  );
+}

@@ -1,0 +1,20 @@
+export const palette = {
+  /** Takes ink text only: white on it is 2.2:1. */
+  green: '#7bc158',
+  paleGreen: '#a7d690',
+  sage: '#d5e2ab',
+  note: '#feff9c',
+  paper: '#fef9f4',
+  white: '#ffffff',
+  pen: '#ee4035',
+  amber: '#ffd36b',
+  ink: '#222222',
+  secondary: '#555555',
+  placeholder: '#767676',
+  outline: '#888888',
+  rule: '#c8c8c8',
+  faint: '#ececec',
+  greenText: '#3d7a22',
+  redText: '#c62f25',
+  blueText: '#0a6c99',
+};

@@ -1,0 +1,11 @@
+declare module '*.svg' {
+  import type { ComponentType } from 'react';
+  import type { SvgProps } from 'react-native-svg';
+
+  const Drawing: ComponentType<SvgProps>;
+  export default Drawing;
+}
+
+declare module '@env' {
+  export const SERVER_URL: string | undefined;
+}
