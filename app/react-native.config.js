@@ -1,16 +1,19 @@
 const { existsSync } = require('node:fs');
 const path = require('node:path');
 
-/** `null` unlinks a library from a platform; `{}` keeps its defaults. */
-const linkedIfPresent = file =>
-  existsSync(path.join(__dirname, file)) ? {} : null;
+const FIREBASE_FILES = {
+  android: 'android/app/google-services.json',
+  ios: 'ios/RunningClub/GoogleService-Info.plist',
+};
 
-// Firebase stops the build, or the launch, when its config file is missing.
+// Firebase stops the build, or the launch, on a platform that lacks its file.
+// Null unlinks it there. Any other value would replace the library's own settings.
 const firebase = {
-  platforms: {
-    android: linkedIfPresent('android/app/google-services.json'),
-    ios: linkedIfPresent('ios/RunningClub/GoogleService-Info.plist'),
-  },
+  platforms: Object.fromEntries(
+    Object.entries(FIREBASE_FILES)
+      .filter(([, file]) => !existsSync(path.join(__dirname, file)))
+      .map(([platform]) => [platform, null]),
+  ),
 };
 
 module.exports = {

@@ -42,6 +42,7 @@ function bytecodeSize(platform) {
     '--dev=false',
     '--minify=false',
     `--bundle-output=${script}`,
+    `--assets-dest=${path.join(output, platform)}`,
     `--sourcemap-output=${script}.map`,
   ]);
   // The flags of React Native's Gradle plugin.
