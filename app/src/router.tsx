@@ -12,6 +12,8 @@ import { Crashed } from '@/pages/Crashed';
 import { FoundClub } from '@/pages/FoundClub';
 import { GroupForm } from '@/pages/GroupForm';
 import { GroupResults } from '@/pages/GroupResults';
+import { ImportLineForm } from '@/pages/ImportLineForm';
+import { ImportPreview } from '@/pages/ImportPreview';
 import { Inbox } from '@/pages/Inbox';
 import { JoinClub } from '@/pages/JoinClub';
 import { Manage } from '@/pages/Manage';
@@ -23,6 +25,7 @@ import { PastSessions } from '@/pages/PastSessions';
 import { Profile } from '@/pages/Profile';
 import { ProfileForm } from '@/pages/ProfileForm';
 import { RaceDetail } from '@/pages/RaceDetail';
+import { RaceFiles } from '@/pages/RaceFiles';
 import { RaceForm } from '@/pages/RaceForm';
 import { Races } from '@/pages/Races';
 import { Registrations } from '@/pages/Registrations';
@@ -114,6 +117,8 @@ const memberPages = (
     <Stack.Screen name="Home" component={Home} />
     <Stack.Screen name="RaceDetail" component={RaceDetail} />
     <Stack.Screen name="ShareCard" component={ShareCard} />
+    <Stack.Screen name="RaceFiles" component={RaceFiles} />
+    <Stack.Screen name="ImportPreview" component={ImportPreview} />
     <Stack.Screen name="GroupResults" component={GroupResults} />
     <Stack.Screen name="SessionDetail" component={SessionDetail} />
     <Stack.Screen name="PastSessions" component={PastSessions} />
@@ -131,6 +136,7 @@ const memberPages = (
 const memberForms = (
   <>
     <Stack.Screen name="RaceForm" component={RaceForm} />
+    <Stack.Screen name="ImportLineForm" component={ImportLineForm} />
     <Stack.Screen name="SessionForm" component={SessionForm} />
     <Stack.Screen name="UpdateForm" component={UpdateForm} />
     <Stack.Screen name="ProfileForm" component={ProfileForm} />

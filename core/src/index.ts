@@ -21,5 +21,6 @@ export {
 export * from './schemas/live';
 export * from './schemas/notice';
 export * from './schemas/race';
+export * from './schemas/raceImport';
 export * from './schemas/report';
 export * from './schemas/session';

@@ -44,6 +44,10 @@ export function Profile() {
             detail={unread ? `${unread} unread` : undefined}
             onPress={() => navigate('Inbox')}
           />
+          <ListRow
+            title="Import and export races"
+            onPress={() => navigate('RaceFiles')}
+          />
           {isAdmin(member) && (
             <ListRow
               title="Club settings"

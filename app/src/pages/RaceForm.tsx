@@ -1,34 +1,23 @@
-import { STANDARD_DISTANCES } from '@running-club/core';
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { SideScroll } from '@/components/Chips';
-import { ChoiceField } from '@/components/form/ChoiceField';
-import { DateField } from '@/components/form/DateField';
-import { FieldPair } from '@/components/form/Field';
 import { FormSheet } from '@/components/form/FormSheet';
-import { SwitchField } from '@/components/form/SwitchField';
-import { keyboards, TextField } from '@/components/form/TextField';
-import { RaceTimeField } from '@/components/races/RaceTimeField';
+import { TextField } from '@/components/form/TextField';
+import { RaceFacts } from '@/components/races/RaceFacts';
 import { Row } from '@/components/Stack';
 import { useNewId } from '@/hooks/useNewId';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { editRaces, useRace, useRaceLog } from '@/stores/races';
 import type { LoggedRace } from '@/stores/raceView';
 import type { PageProps } from '@/type/routes';
-import { phoneToday } from '@/utils/dates';
 import { settleDoubts } from '@/utils/raceDoubts';
 import {
-  CUSTOM,
   distanceValues,
   raceFormSchema,
   raceFormValues,
 } from '@/utils/raceForm';
 import { suggestRaces } from '@/utils/raceList';
-
-const DISTANCES = [...STANDARD_DISTANCES.map(({ label }) => label), CUSTOM].map(
-  label => ({ label, value: label }),
-);
 
 const MOST_SUGGESTIONS = 5;
 
@@ -49,7 +38,7 @@ export function RaceForm({ route }: PageProps<'RaceForm'>) {
     },
   });
   const { control } = form;
-  const [name, distance] = form.watch(['name', 'distance']);
+  const name = form.watch('name');
   const suggestions = naming ? suggestRaces(log, name, MOST_SUGGESTIONS) : [];
 
   function repeat(earlier: LoggedRace) {
@@ -86,45 +75,7 @@ export function RaceForm({ route }: PageProps<'RaceForm'>) {
           </Row>
         </SideScroll>
       )}
-      <FieldPair>
-        <DateField
-          control={control}
-          name="date"
-          label="Date"
-          max={phoneToday()}
-          flex={3}
-        />
-        <TextField
-          control={control}
-          name="bib"
-          label="Bib"
-          placeholder="Optional"
-          flex={2}
-          {...keyboards.code}
-        />
-      </FieldPair>
-      <ChoiceField
-        control={control}
-        name="distance"
-        label="Distance"
-        options={DISTANCES}
-      />
-      {distance === CUSTOM && (
-        <TextField
-          control={control}
-          name="customDistance"
-          label="Custom distance"
-          hint="In km, or with a unit: 7.5, 1500 m, 10 mi."
-          {...keyboards.verbatim}
-        />
-      )}
-      <RaceTimeField control={control} editing={editing} />
-      <SwitchField
-        control={control}
-        name="isPublic"
-        label="Public"
-        hint="Your group can see this time"
-      />
+      <RaceFacts control={control} editing={editing} />
     </FormSheet>
   );
 }

@@ -128,20 +128,34 @@ export function Races() {
           </>
         }
         footer={
-          races.length === 0
-            ? known && (
-                <Empty
-                  title="No races yet"
-                  hint="Pin your first bib here, and your PRs will follow.">
-                  {addButton}
-                </Empty>
-              )
-            : items.length === 0 && (
+          races.length === 0 ? (
+            known && (
+              <Empty
+                title="No races yet"
+                hint="Pin your first bib here, and your PRs will follow.">
+                {addButton}
+                <Button
+                  look="link"
+                  label="Import from a file"
+                  onPress={() => navigate('RaceFiles')}
+                />
+              </Empty>
+            )
+          ) : (
+            <>
+              {items.length === 0 && (
                 <Empty
                   title="No race matches"
                   hint="Try another name, bib or distance."
                 />
-              )
+              )}
+              <Button
+                look="link"
+                label="Import and export"
+                onPress={() => navigate('RaceFiles')}
+              />
+            </>
+          )
         }
       />
     </Page>

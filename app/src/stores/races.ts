@@ -4,6 +4,7 @@ import { create, useStore } from 'zustand';
 import { messageOf } from '@/api/errors';
 import { racesApi } from '@/api/races';
 import { serverClock } from '@/api/serverClock';
+import { newId } from '@/device/ids';
 import { storage } from '@/device/storage';
 
 import { createRaceLog, type RaceLogState } from './raceLog';
@@ -39,6 +40,9 @@ export async function editRaces(
   await raceLog.edit(edits);
   void noteOutcome(raceLog.sendEdits());
 }
+
+export const addRaces = (races: RaceFields[]) =>
+  editRaces(races.map(race => ({ id: newId(), race })));
 
 export const groupResults = createRemote({ load: racesApi.groupResults });
 

@@ -1,6 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Group, Member, Session, Site } from '@running-club/core';
+import type {
+  Group,
+  ImportRow,
+  Member,
+  Session,
+  Site,
+} from '@running-club/core';
 
 export type TabRoutes = {
   Races: undefined;
@@ -23,7 +29,9 @@ export type Routes = {
   RaceForm: { raceId: string } | undefined;
   RaceDetail: { raceId: string };
   ShareCard: { raceId: string };
-  ImportRaces: undefined;
+  RaceFiles: undefined;
+  ImportPreview: undefined;
+  ImportLineForm: { row: ImportRow };
   GroupResults: undefined;
   SessionDetail: { sessionId: string };
   PastSessions: undefined;

@@ -22,11 +22,14 @@ interface DistanceValues {
 export const readDistance = ({ distance, customDistance }: DistanceValues) =>
   parseDistance(distance === CUSTOM ? customDistance : distance);
 
-export function distanceValues(distanceKm: number): DistanceValues {
+export function distanceValues(distanceKm: number | null): DistanceValues {
   const standard = STANDARD_DISTANCES.find(({ km }) => km === distanceKm);
   return standard
     ? { distance: standard.label, customDistance: '' }
-    : { distance: CUSTOM, customDistance: `${distanceKm} km` };
+    : {
+        distance: CUSTOM,
+        customDistance: distanceKm ? `${distanceKm} km` : '',
+      };
 }
 
 const { name, date, bib, isPublic } = raceFieldsSchema.shape;
@@ -34,7 +37,11 @@ const { name, date, bib, isPublic } = raceFieldsSchema.shape;
 export const raceFormSchema = z
   .object({
     name,
-    date: date.refine(day => day <= phoneToday(), FUTURE_DATE_MESSAGE),
+    date: z
+      .string()
+      .min(1, 'Choose the date.')
+      .pipe(date)
+      .refine(day => day <= phoneToday(), FUTURE_DATE_MESSAGE),
     bib,
     isPublic,
     distance: z.string(),
@@ -75,13 +82,16 @@ export function readPerformance(values: DistanceValues & { time: string }) {
     : undefined;
 }
 
-export function raceFormValues(race?: RaceFields): RaceFormValues {
+/** A race to edit. An imported row may lack what could not be read. */
+type KnownValues = { [Name in keyof RaceFields]: RaceFields[Name] | null };
+
+export function raceFormValues(race?: KnownValues): RaceFormValues {
   return {
     name: race?.name ?? '',
-    date: race?.date ?? phoneToday(),
+    date: race ? (race.date ?? '') : phoneToday(),
     bib: race?.bib ?? '',
     isPublic: race?.isPublic ?? false,
-    time: race ? formatTime(race.officialTimeSec) : '',
-    ...distanceValues(race?.distanceKm ?? 5),
+    time: race?.officialTimeSec ? formatTime(race.officialTimeSec) : '',
+    ...distanceValues(race ? race.distanceKm : 5),
   };
 }
