@@ -31,6 +31,7 @@ import { webApp } from './http/web';
 import { liveRoutes, MAX_MESSAGE_BYTES } from './live/routes';
 import { SignalBus } from './live/signals';
 import { noticeRoutes } from './notices/routes';
+import { raceFileRoutes } from './raceFiles/routes';
 import { groupResultRoutes } from './races/groupResultRoutes';
 import { raceRoutes } from './races/routes';
 import { reportRoutes } from './reports/routes';
@@ -67,6 +68,7 @@ const API_ROUTES = [
   groupRoutes,
   memberRoutes,
   raceRoutes,
+  raceFileRoutes,
   groupResultRoutes,
   sessionRoutes,
   seatRoutes,

@@ -58,7 +58,7 @@ async function restore() {
   if (userId) {
     await openAccount(userId);
   }
-  // iOS keeps tokens through a reinstall, but neither the account nor its server.
+  // Killed between storing the tokens and the account, or the cache was cleared.
   if (userId && !me.peek()) {
     await closeAccount({ forced: true });
   }

@@ -1,0 +1,98 @@
+import { expect, test } from 'vitest';
+
+import { addRace, ok } from '../server/test/club';
+import { startWorld } from './browser';
+
+async function startRunner() {
+  const world = await startWorld();
+  const club = await world.foundClub();
+  const runner = await club.addMember();
+  return { ...world, club, runner, app: await world.openAs(runner) };
+}
+
+const stamped = app => () => app.find('button', /, PR/).allTextContents();
+
+test('acceptance check 1: PR badge, and acceptance check 2: PR after delete', async () => {
+  const { app } = await startRunner();
+  await app.see('No races yet');
+  await app.addRace('Slow one', '25:00');
+  await app.addRace('Fast one', '24:10');
+  await expect.poll(stamped(app)).toEqual([expect.stringContaining('24:10')]);
+
+  await app.tap(/^Fast one/);
+  await app.see('50 seconds faster than your last best');
+  await app.tap('Delete');
+  await app.tap('Delete race');
+  await expect.poll(stamped(app)).toEqual([expect.stringContaining('25:00')]);
+});
+
+test('acceptance check 3: time validation', async () => {
+  const { app, runner } = await startRunner();
+  await app.addRace('Typo run', '25:7x');
+  await app.see('Use the format h:mm:ss');
+  await app.tap('Cancel');
+  await app.tap('Discard');
+  await app.see('No races yet');
+  expect(await ok(runner.get('/races'))).toEqual([]);
+});
+
+test('acceptance check 4: group results', async () => {
+  const { app, club, runner } = await startRunner();
+  const friend = await club.addMember('Bea');
+  await addRace(friend, {
+    distanceKm: 10,
+    officialTimeSec: 3000,
+    isPublic: true,
+  });
+  await addRace(friend, { distanceKm: 10, officialTimeSec: 2940 });
+  await app.tap('Group results');
+  await app.see('Join a group to compare');
+  await club.addGroup('Pacers', [runner, friend]);
+  await app.tap('10K', 'radio');
+  await app.see('50:00');
+  expect(await app.page.getByText('49:00').count()).toBe(0);
+});
+
+test('acceptance check 11: offline race edit', async () => {
+  const { app, runner, openAs } = await startRunner();
+  await app.see('No races yet');
+  await app.context.setOffline(true);
+  await app.addRace('Valley run', '2600');
+  await app.see('Not sent yet');
+  expect(await ok(runner.get('/races'))).toEqual([]);
+
+  await app.context.setOffline(false);
+  await expect.poll(() => app.page.getByText('Not sent yet').count()).toBe(0);
+  await (await openAs(runner)).see('Valley run');
+});
+
+test('a file is questioned, corrected and imported, and makes no twins the second time', async () => {
+  const { app, runner } = await startRunner();
+  async function chooseFile(link) {
+    await app.tap(link);
+    const chooser = app.page.waitForEvent('filechooser');
+    await app.tap('Choose a file');
+    const buffer = Buffer.from(
+      'Name,Date,Distance,Time\nSpring,03/04/2024,5K,25:10\nFell,07/08/2024,12 km,DNF\n',
+    );
+    await (
+      await chooser
+    ).setFiles({ name: 'log.csv', mimeType: 'text/csv', buffer });
+    await app.tap('Day first');
+  }
+  await chooseFile('Import from a file');
+  await app.tap('Edit line 3');
+  await app.fill({ 'Official time': '1:20:00' });
+  await app.tap('Done');
+  await app.tap('Import 2 races');
+  await expect
+    .poll(() => ok(runner.get('/races')))
+    .toMatchObject([
+      { date: '2024-08-07', officialTimeSec: 4800 },
+      { date: '2024-04-03', officialTimeSec: 1510 },
+    ]);
+
+  await chooseFile('Import and export');
+  await app.see('Already in your log.');
+  expect(await app.find('button', 'Import 0 races').isDisabled()).toBe(true);
+});
