@@ -7,6 +7,7 @@ import { serverClock } from '@/api/serverClock';
 import { newId } from '@/device/ids';
 import { storage } from '@/device/storage';
 
+import { useConnection } from './connection';
 import { createRaceLog, type RaceLogState } from './raceLog';
 import { createRemote } from './remote';
 
@@ -38,7 +39,10 @@ export async function editRaces(
   edits: { id: string; race: RaceFields | null }[],
 ) {
   await raceLog.edit(edits);
-  void noteOutcome(raceLog.sendEdits());
+  // Offline, reconnecting sends them.
+  if (useConnection.getState().online) {
+    void noteOutcome(raceLog.sendEdits());
+  }
 }
 
 export const addRaces = (races: RaceFields[]) =>

@@ -55,7 +55,8 @@ async function decode(bytes: Buffer): Promise<string> {
   if (!encoding) {
     throw notCsv();
   }
-  return iconv.decode(bytes, encoding);
+  // iconv-lite drops a byte order mark by itself, and has no name for one.
+  return iconv.decode(bytes, encoding.replace('-SIG', ''));
 }
 
 /** Spreadsheets can trail a million empty rows. */
