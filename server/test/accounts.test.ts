@@ -2,9 +2,15 @@ import { DAY_MS, HOUR_MS, meSchema, MINUTE_MS } from '@running-club/core';
 import { describe, expect, test } from 'vitest';
 
 import { addRace, ok, PASSWORD, request, signUp } from './club';
-import { dumpOf, noticesOf, refused, startFrozen, useClub } from './support';
+import {
+  dumpOf,
+  noticesOf,
+  refused,
+  startFrozen,
+  freshClubPerTest,
+} from './support';
 
-const t = useClub();
+const t = freshClubPerTest();
 const post = (path, body) => request(t.server, 'POST', path, body);
 const login = (email, password = PASSWORD) =>
   post('/auth/login', { email, password });

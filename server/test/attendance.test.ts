@@ -12,12 +12,12 @@ import {
   refused,
   scan,
   statusesOf,
-  useClub,
+  freshClubPerTest,
   viewOf,
   waitFor,
 } from './support';
 
-const t = useClub();
+const t = freshClubPerTest();
 const START = Date.parse(NOW) + 30 * MINUTE_MS;
 const END = START + HOUR_MS;
 let session;

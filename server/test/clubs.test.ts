@@ -9,12 +9,12 @@ import {
   refused,
   startFrozen,
   statusesOf,
-  useClub,
+  freshClubPerTest,
   viewOf,
   waitFor,
 } from './support';
 
-const t = useClub();
+const t = freshClubPerTest();
 const newClub = (setupCode, fields = {}) => ({
   setupCode,
   name: 'Striders',

@@ -1,9 +1,9 @@
 import { beforeEach, expect, test } from 'vitest';
 
 import { addRace, ok } from './club';
-import { refused, useClub } from './support';
+import { refused, freshClubPerTest } from './support';
 
-const t = useClub();
+const t = freshClubPerTest();
 let bea;
 let cal;
 const results = (query, runner = t.runner) =>

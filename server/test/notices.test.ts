@@ -9,9 +9,16 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 
 import { ok, register } from './club';
-import { cancelSeat, iso, mark, noticesOf, refused, useClub } from './support';
+import {
+  cancelSeat,
+  iso,
+  mark,
+  noticesOf,
+  refused,
+  freshClubPerTest,
+} from './support';
 
-const t = useClub();
+const t = freshClubPerTest();
 const silence = person =>
   ok(person.put('/me/preferences', { reminders: false, updates: false }));
 

@@ -2,9 +2,9 @@ import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
 
 import { addRace, ok } from './club';
-import { useClub } from './support';
+import { freshClubPerTest } from './support';
 
-const world = useClub();
+const world = freshClubPerTest();
 
 async function preview(file, query = '') {
   const response = await fetch(

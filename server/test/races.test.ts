@@ -10,9 +10,9 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 
 import { addRace, ok, raceFields } from './club';
-import { dumpOf, iso, NOW, refused, useClub } from './support';
+import { dumpOf, iso, NOW, refused, freshClubPerTest } from './support';
 
-const t = useClub();
+const t = freshClubPerTest();
 const list = (runner = t.runner) => ok(runner.get('/races'));
 const prIds = async () =>
   (await list())

@@ -2,9 +2,9 @@ import { reportSchema } from '@running-club/core';
 import { expect, test } from 'vitest';
 
 import { foundClub, ok, register } from './club';
-import { mark, refused, useClub } from './support';
+import { mark, refused, freshClubPerTest } from './support';
 
-const t = useClub();
+const t = freshClubPerTest();
 const report = (query = '', club = t.club) =>
   ok(club.admin.get(`/reports${query}`));
 

@@ -10,12 +10,12 @@ import {
   noticesOf,
   refused,
   statusesOf,
-  useClub,
+  freshClubPerTest,
   viewOf,
   waitFor,
 } from './support';
 
-const t = useClub();
+const t = freshClubPerTest();
 const setCapacity = (session, capacity) =>
   t.club.manager.patch(`/sessions/${session.id}`, { capacity });
 const leaveLine = (person, session) =>

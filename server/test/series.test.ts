@@ -3,9 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 
 import { foundClub, ok, register } from './club';
-import { dumpOf, noticesOf, NOW, refused, useClub, viewOf } from './support';
+import {
+  dumpOf,
+  noticesOf,
+  NOW,
+  refused,
+  freshClubPerTest,
+  viewOf,
+} from './support';
 
-const t = useClub();
+const t = freshClubPerTest();
 const createSeries = (fields = {}, club = t.club) =>
   club.manager.post('/series', {
     ...club.sessionFields(),
@@ -130,7 +137,7 @@ describe('creating', () => {
       status: 200,
       body: { sessionCount: 43 },
     });
-    await passDays(200);
+    await passDays(170);
     expect(await season()).toHaveLength(43);
   });
 

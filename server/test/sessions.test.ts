@@ -9,12 +9,12 @@ import {
   noticesOf,
   NOW,
   refused,
-  useClub,
+  freshClubPerTest,
   viewOf,
   waitFor,
 } from './support';
 
-const t = useClub();
+const t = freshClubPerTest();
 const ahead = ms => iso(Date.parse(NOW) + ms);
 const create = fields =>
   t.club.manager.post('/sessions', t.club.sessionFields(fields));

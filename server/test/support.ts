@@ -17,7 +17,7 @@ export async function startFrozen(options: StandInOptions = {}) {
 }
 
 /** Gives each test of the file a fresh server, with a frozen clock and a club with one runner. */
-export function useClub() {
+export function freshClubPerTest() {
   const world = {} as { server: StandIn; club: TestClub; runner: Person };
   beforeEach(async () => {
     world.server = await startStandIn();

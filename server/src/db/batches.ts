@@ -18,17 +18,26 @@ export async function insertMany<Table extends keyof Tables>(
 }
 
 /**
- * Gathers the calls made in one turn of the event loop, so that concurrent
- * requests share a query or a commit. Nothing is cached. `run` answers in the
- * order of its inputs, and an Error among the answers fails that call alone.
+ * Gathers the calls made in one turn of the event loop, or while the previous
+ * batch runs, so that concurrent requests share a query or a commit. Nothing is
+ * cached. `run` answers in the order of its inputs, and an Error among the
+ * answers fails that call alone.
  */
 export function coalesce<Input, Output>(
   run: (inputs: readonly Input[]) => Promise<Output[]>,
 ): (input: Input) => Promise<Exclude<Output, Error>> {
-  const loader = new DataLoader(run, {
-    cache: false,
-    maxBatchSize: 500,
-    batchScheduleFn: setImmediate,
-  });
+  let previous: Promise<unknown> = Promise.resolve();
+  const loader = new DataLoader(
+    (inputs: readonly Input[]) => {
+      const outputs = run(inputs);
+      previous = outputs.catch(() => {});
+      return outputs;
+    },
+    {
+      cache: false,
+      maxBatchSize: 500,
+      batchScheduleFn: dispatch => previous.then(() => setImmediate(dispatch)),
+    },
+  );
   return input => loader.load(input) as Promise<Exclude<Output, Error>>;
 }
