@@ -12,5 +12,8 @@ module.exports = {
     '@typescript-eslint/no-explicit-any': 'error',
     'no-void': ['error', { allowAsStatement: true }],
   },
-  overrides: [{ files: ['*.mjs'], parser: 'espree' }],
+  overrides: [
+    { files: ['*.mjs'], parser: 'espree' },
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
+  ],
 };
