@@ -100,13 +100,15 @@ export class Connection {
 
   /** Steps run one at a time, so that a `follow` sent right behind `auth` finds it done. */
   private inTurn(step: () => Promise<void>) {
+    const isOpen = () => this.socket.readyState === this.socket.OPEN;
     this.turn = this.turn
-      .then(() =>
-        this.socket.readyState === this.socket.OPEN ? step() : undefined,
-      )
+      .then(() => (isOpen() ? step() : undefined))
       .catch(err => {
-        this.log.error({ err }, 'Live connection failed');
-        this.close(CLOSE_TRY_AGAIN);
+        // A step that the server's shutdown cut short has nobody left to tell.
+        if (isOpen()) {
+          this.log.error({ err }, 'Live connection failed');
+          this.close(CLOSE_TRY_AGAIN);
+        }
       });
   }
 
