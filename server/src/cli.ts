@@ -1,9 +1,11 @@
+#!/usr/bin/env node
 import { signInSchema } from '@running-club/core';
 import { fileURLToPath } from 'node:url';
 
 import { issueResetCode } from './auth/resetCodes';
 import { systemClock as clock } from './clock';
 import { offerSetupCode } from './clubs/setupCode';
+import { backUp, restore } from './db/backup';
 import { openDatabase, openMemoryDatabase } from './db/open';
 import { seedClub } from './demo/seed';
 import { serve } from './serve';
@@ -15,6 +17,8 @@ Commands:
   (none)              Serve the API and the browser app
   demo                Serve a made-up club on throw-away data
   reset-code <email>  Print a one-time code that resets an account's password
+  backup <file>       Copy the database to a new file, even while it is in use
+  restore <file>      Fill an empty DATA_DIR or PostgreSQL database from a backup
   --help              Show this text
 
 Settings, from the environment:
@@ -78,10 +82,22 @@ async function printResetCode(typedEmail: string) {
   console.log(`It works once, until ${reset.expiresAt}.`);
 }
 
+async function writeBackup(file: string) {
+  await backUp(readSettings(process.env), file);
+  console.log(`Backed up to ${file}. It holds personal data: keep it private.`);
+}
+
+async function restoreBackup(file: string) {
+  await restore(readSettings(process.env), file);
+  console.log(`Restored from ${file}.`);
+}
+
 const COMMANDS = new Map<string | undefined, (...args: string[]) => unknown>([
   [undefined, serveClub],
   ['demo', serveDemo],
   ['reset-code', printResetCode],
+  ['backup', writeBackup],
+  ['restore', restoreBackup],
   ['--help', () => console.log(HELP)],
   ['-h', () => console.log(HELP)],
 ]);

@@ -48,7 +48,6 @@ export async function createTestDatabase() {
   const url = new URL(process.env.TEST_DATABASE_URL!);
   url.pathname = name;
   return {
-    name,
     url: url.href,
     drop: () => queryTestCluster(`drop database ${name} with (force)`),
   };

@@ -7,12 +7,19 @@ import { migrate } from './migrations';
 import { openPostgres } from './postgres';
 import { openSqlite } from './sqlite';
 
-export const SQLITE_FILE = 'running-club.sqlite';
+export type DatabaseSettings = Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'>;
 
-function ownerOnlyFile(directory: string): string {
+export const sqliteFileIn = (directory: string) =>
+  join(directory, 'running-club.sqlite');
+
+export function makeOwnerOnlyDirectory(directory: string): void {
   mkdirSync(directory, { recursive: true, mode: 0o700 });
   chmodSync(directory, 0o700);
-  const path = join(directory, SQLITE_FILE);
+}
+
+function ownerOnlyFile(directory: string): string {
+  makeOwnerOnlyDirectory(directory);
+  const path = sqliteFileIn(directory);
   // SQLite gives its journal files the mode of this one.
   closeSync(openSync(path, 'a', 0o600));
   return path;
@@ -20,7 +27,7 @@ function ownerOnlyFile(directory: string): string {
 
 /** Opens the configured database and brings its tables up to date. */
 export async function openDatabase(
-  settings: Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'>,
+  settings: DatabaseSettings,
 ): Promise<Database> {
   return migrated(
     settings.DATABASE_URL

@@ -1,23 +1,15 @@
 import { DAY_MS, HOUR_MS } from '@running-club/core';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { foundClub, ok, register, request } from '../club';
 import { follow, goLive } from '../liveClient';
-import { startProcess } from '../process';
+import { scratchDatabase, startProcess } from '../process';
 import { expectExactRush } from '../rush';
-import { createTestDatabase, queryTestCluster } from '../standIn';
+import { queryTestCluster } from '../standIn';
 import { mark, noticesOf, refused, startFrozen, viewOf } from '../support';
 
-async function sharedDatabase() {
-  const { name, url, drop } = await createTestDatabase();
-  onTestFinished(async () => {
-    await drop();
-  });
-  return { name, env: { DATABASE_URL: url } };
-}
-
 async function startPair() {
-  const { env } = await sharedDatabase();
+  const env = await scratchDatabase();
   const [one, two] = await Promise.all([
     startFrozen({ env }),
     startFrozen({ env }),
@@ -26,7 +18,7 @@ async function startPair() {
 }
 
 test('500 taps at once on 50 seats, through two server processes, give exactly 50', async () => {
-  const { env } = await sharedDatabase();
+  const env = await scratchDatabase();
   const processes = await Promise.all([startProcess(env), startProcess(env)]);
   const server = await startFrozen({ env, now: Date.now() });
   await expectExactRush(server, await foundClub(server), processes);
@@ -74,7 +66,8 @@ test('jobs happen once, however many servers run them', async () => {
 });
 
 test('an outage gives 503, and afterwards live clients are told to fetch again', async () => {
-  const { name, env } = await sharedDatabase();
+  const env = await scratchDatabase();
+  const name = new URL(env.DATABASE_URL).pathname.slice(1);
   const server = await startFrozen({ env, logStream: { write() {} } });
   const club = await foundClub(server);
   const session = await club.addSession();
