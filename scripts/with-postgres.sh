@@ -1,5 +1,6 @@
 #!/usr/bin/env bash
 # Runs a command with TEST_DATABASE_URL set to a throw-away PostgreSQL on loopback.
+# TEST_PG_CTL is that server's pg_ctl command, for tests that stop and start it.
 # Usage: scripts/with-postgres.sh npx vitest run --project server
 set -euo pipefail
 
@@ -22,24 +23,23 @@ if [ "$(id -u)" -eq 0 ]; then
   owner=(runuser -u postgres --)
 fi
 
-run_pg() (
-  cd "$dir"
-  "${owner[@]}" "$bin/$1" -D "$dir/data" "${@:2}" >/dev/null
-)
+port=$(node -e "const s = net.createServer().listen(0, '127.0.0.1', () => { console.log(String(s.address().port)); s.close(); })")
+as_owner=(env -C "$dir" "${owner[@]}")
+pg_ctl=("${as_owner[@]}" "$bin/pg_ctl" --silent -D "$dir/data" --log="$dir/log"
+  -o "-h 127.0.0.1 -p $port -k $dir -c max_connections=300")
 
 clean_up() {
-  run_pg pg_ctl stop -m immediate 2>/dev/null || true
+  "${pg_ctl[@]}" stop -m immediate 2>/dev/null || true
   rm -rf "$dir"
 }
 trap clean_up EXIT
 
-port=$(node -e "const s = net.createServer().listen(0, '127.0.0.1', () => { console.log(String(s.address().port)); s.close(); })")
-
-run_pg initdb --username=test --auth=trust --encoding=UTF8 --locale=C --no-sync
-run_pg pg_ctl start --wait --log="$dir/log" \
-  -o "-h 127.0.0.1 -p $port -k $dir -c max_connections=300" || {
+"${as_owner[@]}" "$bin/initdb" -D "$dir/data" \
+  --username=test --auth=trust --encoding=UTF8 --locale=C --no-sync >/dev/null
+"${pg_ctl[@]}" start || {
   cat "$dir/log" >&2
   exit 1
 }
 
-TEST_DATABASE_URL="postgres://test@127.0.0.1:$port/postgres" "$@"
+TEST_PG_CTL=$(printf '%q ' "${pg_ctl[@]}") \
+  TEST_DATABASE_URL="postgres://test@127.0.0.1:$port/postgres" "$@"
