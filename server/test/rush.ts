@@ -1,34 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 
-import { insertMany } from '../src/db/batches';
-import { ok, Person, register, type Server, type TestClub } from './club';
+import { ok, register, type Server, type TestClub } from './club';
+import { addSignedInMembers } from './members';
 import type { StandIn } from './standIn';
-
-/** Made in the database, since hashing 500 passwords would be most of the test. */
-async function addSignedInMembers(
-  server: StandIn,
-  club: TestClub,
-  count: number,
-) {
-  const users = Array.from({ length: count }, (_, index) => ({
-    id: randomUUID(),
-    email: `${randomUUID()}@example.org`,
-    displayName: `Runner ${index}`,
-    passwordHash: '',
-    clubId: club.id,
-    createdAt: server.clock.now(),
-  }));
-  return server.app.services.transact(async ({ db }) => {
-    await insertMany(db, 'users', users);
-    const people: Person[] = [];
-    for (const { id, email } of users) {
-      const tokens = await server.app.services.tokens.startSignIn(db, id);
-      people.push(Object.assign(new Person(server, email, tokens), { id }));
-    }
-    return people;
-  });
-}
 
 /** 500 runners, spread over `targets`, tap at once for 50 seats. Three rounds, the later ones on open connections. */
 export async function expectExactRush(

@@ -10,6 +10,8 @@ import type { Me } from '@running-club/core';
 /** Who is asking. Read on every request, so that a change of role or a sign-out bites at once. */
 export interface Caller extends Me {
   signInId: string;
+  raceCount: number;
+  raceVersion: number;
 }
 
 export interface ClubCaller extends Caller {
@@ -29,6 +31,8 @@ export function createCallerLoader(db: Db): CallerLoader {
       'clubs.timeZone',
       'users.wantsReminders',
       'users.wantsUpdates',
+      'users.raceCount',
+      'users.raceVersion',
     ]);
 
   return coalesce(async (signInIds: readonly string[]) => {
@@ -41,6 +45,8 @@ export function createCallerLoader(db: Db): CallerLoader {
       found.set(signInId, {
         ...toMember(row),
         signInId,
+        raceCount: row.raceCount,
+        raceVersion: row.raceVersion,
         club:
           clubId && clubName && timeZone
             ? { id: clubId, name: clubName, timeZone }

@@ -29,7 +29,8 @@ export function coalesce<Input, Output>(
   let previous: Promise<unknown> = Promise.resolve();
   const loader = new DataLoader(
     (inputs: readonly Input[]) => {
-      const outputs = run(inputs);
+      // A crowd too big for one batch gives several, which keep their order.
+      const outputs = previous.then(() => run(inputs));
       previous = outputs.catch(() => {});
       return outputs;
     },

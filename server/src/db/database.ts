@@ -27,6 +27,7 @@ export interface Channel {
 
 export interface Database {
   db: Db;
+  dialect: 'sqlite' | 'postgres';
   columnTypes: ColumnTypes;
   channel: Channel;
   /** Tells an outage or a full disk, which a retry may outlast, from a bug. */

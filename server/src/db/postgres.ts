@@ -100,6 +100,7 @@ export function openPostgres(connectionString: string): Database {
   const channel = openChannel(db, config);
   return {
     db,
+    dialect: 'postgres',
     columnTypes: {
       key: 'text collate "C"',
       serialKey: 'bigint generated always as identity primary key',

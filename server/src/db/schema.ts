@@ -20,7 +20,9 @@ interface Users {
   isAdmin: Generated<Flag>;
   wantsReminders: Generated<Flag>;
   wantsUpdates: Generated<Flag>;
+  /** Triggers keep these two: the races not deleted, and a count of writes to them. */
   raceCount: Generated<number>;
+  raceVersion: Generated<number>;
   calendarHash: string | null;
   resetCodeHash: string | null;
   resetCodeExpiresAt: number | null;

@@ -87,6 +87,7 @@ export function openSqlite(filename: string): Database {
   const listeners: ChannelListener[] = [];
   return {
     db,
+    dialect: 'sqlite',
     columnTypes: { key: 'text', serialKey: 'integer primary key' },
     channel: {
       async listen(listener) {

@@ -14,6 +14,9 @@ export type Transact = <T>(run: (work: Work) => Promise<T>) => Promise<T>;
 
 const MAX_ATTEMPTS = 3;
 
+/** Another writer got there first, so what was read no longer holds. */
+export class Overtaken extends Error {}
+
 const isDeadlock = (error: unknown) =>
   error instanceof Error && 'code' in error && error.code === '40P01';
 
@@ -21,27 +24,33 @@ const isDeadlock = (error: unknown) =>
  * Rows are locked in one order: club, users, series, sessions, and by id within
  * each. A foreign key check can still deadlock, and then the loser runs again.
  */
+export async function retryOnContention<T>(run: () => Promise<T>): Promise<T> {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await run();
+    } catch (error) {
+      const contended = error instanceof Overtaken || isDeadlock(error);
+      if (!contended || attempt === MAX_ATTEMPTS) {
+        throw error;
+      }
+    }
+  }
+}
+
 export function createTransact(
   database: Db,
   clock: Clock,
   publish: (signals: Signal[]) => void,
 ): Transact {
-  return async run => {
-    for (let attempt = 1; ; attempt++) {
+  return run =>
+    retryOnContention(async () => {
       const signals: Signal[] = [];
       const announce: Work['announce'] = (kind, id) =>
         signals.push(`${kind}:${id}`);
-      try {
-        const result = await database
-          .transaction()
-          .execute(db => run({ db, now: clock.now(), announce }));
-        publish(signals);
-        return result;
-      } catch (error) {
-        if (attempt === MAX_ATTEMPTS || !isDeadlock(error)) {
-          throw error;
-        }
-      }
-    }
-  };
+      const result = await database
+        .transaction()
+        .execute(db => run({ db, now: clock.now(), announce }));
+      publish(signals);
+      return result;
+    });
 }

@@ -1,4 +1,5 @@
 import { newestFirst, personalBests, type Race } from '@running-club/core';
+import { sql, type SqlBool } from 'kysely';
 
 import type { Db } from '../db/schema';
 import { toRace } from './rows';
@@ -27,28 +28,23 @@ export async function listRaces(db: Db, userId: string): Promise<Race[]> {
     .map(row => toRace(row, userId, bests.get(row.distanceLabel) === row));
 }
 
-/** Which of these races are PRs: one step each into the index that is ordered as core's `bestFirst`. */
+/** Core's `bestFirst` as one step into the index that is ordered by it. */
+export const isPr = sql<SqlBool>`not exists (
+  select 1 from races rival
+  where rival."userId" = races."userId"
+    and rival."distanceLabel" = races."distanceLabel"
+    and (rival."officialTimeSec", rival.date, rival."createdAt", rival.id)
+      < (races."officialTimeSec", races.date, races."createdAt", races.id)
+)`.as('isPr');
+
 export async function findPrsAmong(
   db: Db,
   raceIds: string[],
 ): Promise<Set<string>> {
-  const bests = await db
+  const races = await db
     .selectFrom('races')
-    .select(eb =>
-      eb
-        .selectFrom('races as rival')
-        .select('rival.id')
-        .whereRef('rival.userId', '=', 'races.userId')
-        .whereRef('rival.distanceLabel', '=', 'races.distanceLabel')
-        .orderBy('rival.officialTimeSec')
-        .orderBy('rival.date')
-        .orderBy('rival.createdAt')
-        .orderBy('rival.id')
-        .limit(eb.lit(1))
-        .$asScalar()
-        .as('id'),
-    )
-    .where('races.id', 'in', raceIds)
+    .select(['id', isPr])
+    .where('id', 'in', raceIds)
     .execute();
-  return new Set(bests.map(({ id }) => id));
+  return new Set(races.filter(race => race.isPr).map(({ id }) => id));
 }

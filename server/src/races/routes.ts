@@ -8,101 +8,90 @@ import {
   raceWriteSchema,
   type RaceOutcome,
 } from '@running-club/core';
+import type { FastifyReply } from 'fastify';
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 
-import { coalesce } from '../db/batches';
-import type { Work } from '../db/transact';
+import type { Caller } from '../auth/caller';
 import { malformed, malformedField, Refusal } from '../http/refusal';
 import { idParams, type Routes } from '../http/routes';
-import { findPrsAmong, listRaces } from './read';
+import { createListCache } from './listCache';
+import { listRaces } from './read';
 import { toRace } from './rows';
-import { writeRaces, type RaceWrite } from './write';
+import { createRaceWriter, type Written } from './write';
 
 const MAX_SYNC_BYTES = 1024 * 1024;
 
 const standingSchema = z.union([raceSchema, deletedRaceSchema]);
 const changedRaceSchema = raceFieldsSchema.nullable();
 
-async function writeAndDescribe(work: Work, writes: readonly RaceWrite[]) {
-  const outcomes = await writeRaces(work, writes);
-  const prs = await findPrsAmong(
-    work.db,
-    writes.map(write => write.id),
-  );
-  return outcomes.map(outcome => {
-    if (outcome instanceof Refusal) {
-      return outcome;
-    }
-    const { row, created } = outcome;
-    const standing = row.deleted
-      ? { id: row.id, deleted: true as const, updatedAt: row.updatedAt }
-      : toRace(row, row.userId, prs.has(row.id));
-    return { standing, created };
-  });
-}
+type SyncChange = z.infer<typeof raceSyncSchema>['changes'][number];
 
-async function sync(
-  work: Work,
-  userId: string,
-  { changes }: z.infer<typeof raceSyncSchema>,
-): Promise<RaceOutcome[]> {
-  const checked = changes.map(({ id, updatedAt, race }) => {
-    const { data, error } = changedRaceSchema.safeParse(race);
-    return {
-      id,
-      userId,
-      updatedAt,
-      race: data ?? null,
-      refusal: error && malformed(error.issues),
-    };
-  });
-  const written = await writeRaces(
-    work,
-    checked.filter(change => !change.refusal),
-  );
-  return checked.map(({ id, refusal }) => {
-    const outcome = refusal ?? written.shift();
-    if (outcome instanceof Refusal) {
-      return { id, refusal: outcome.reply };
-    }
-    // The reply's schema leaves out what is derived, `isPr` included.
-    return {
-      id,
-      race:
-        outcome?.row.deleted === 0 ? toRace(outcome.row, userId, false) : null,
-    };
-  });
-}
+const toStanding = ({ row, isPr }: Written) =>
+  row.deleted
+    ? { id: row.id, deleted: true as const, updatedAt: row.updatedAt }
+    : toRace(row, row.userId, isPr);
 
-export const raceRoutes: Routes = async (app, { db, transact }) => {
-  // Concurrent writes share a transaction, and so one sync to disk.
-  const write = coalesce((writes: readonly RaceWrite[]) =>
-    transact(work => writeAndDescribe(work, writes)),
-  );
-  const response = { 200: standingSchema, 201: raceSchema };
+export const raceRoutes: Routes = async (app, services) => {
+  const write = createRaceWriter(services);
+  const cachedList = createListCache();
+
+  async function sync(
+    runner: Caller,
+    { id, updatedAt, race }: SyncChange,
+  ): Promise<RaceOutcome> {
+    const checked = changedRaceSchema.safeParse(race);
+    if (checked.error) {
+      return { id, refusal: malformed(checked.error.issues).reply };
+    }
+    try {
+      const { row } = await write({
+        id,
+        runner,
+        race: checked.data,
+        updatedAt,
+      });
+      // The reply's schema leaves out what is derived, `isPr` included.
+      return { id, race: row.deleted ? null : toRace(row, runner.id, false) };
+    } catch (error) {
+      if (error instanceof Refusal) {
+        return { id, refusal: error.reply };
+      }
+      throw error;
+    }
+  }
 
   app.get(
     '/races',
     { schema: { response: { 200: z.array(raceSchema) } } },
-    ({ caller }) => listRaces(db, caller.id),
+    async ({ caller }, reply: FastifyReply) => {
+      const json = await cachedList(caller, async () =>
+        String(reply.serialize(await listRaces(services.db, caller.id))),
+      );
+      return reply.type('application/json; charset=utf-8').send(json);
+    },
   );
 
   app.post(
     '/races',
-    { schema: { body: raceWriteSchema, response } },
+    {
+      schema: {
+        body: raceWriteSchema,
+        response: { 200: standingSchema, 201: raceSchema },
+      },
+    },
     async ({ caller, body }, reply) => {
       const { id = randomUUID(), updatedAt } = body;
-      // Without a stamp, a resent create can't be told from a newer edit.
-      const { standing, created } = await write({
+      const written = await write({
         id,
-        userId: caller.id,
+        runner: caller,
         race: body,
         updatedAt,
+        // Without a stamp, a resent create can't be told from a newer edit.
         onlyIfNew: !updatedAt,
       });
-      reply.code(created ? 201 : 200);
-      return standing;
+      reply.code(written.created ? 201 : 200);
+      return toStanding(written);
     },
   );
 
@@ -119,13 +108,10 @@ export const raceRoutes: Routes = async (app, { db, transact }) => {
       if (body.id && body.id !== id) {
         throw malformedField('id', 'Must match the id in the address.');
       }
-      const { standing } = await write({
-        id,
-        userId: caller.id,
-        race: body,
-        updatedAt: body.updatedAt,
-      });
-      return standing;
+      const { updatedAt } = body;
+      return toStanding(
+        await write({ id, runner: caller, race: body, updatedAt }),
+      );
     },
   );
 
@@ -138,15 +124,8 @@ export const raceRoutes: Routes = async (app, { db, transact }) => {
         response: { 200: standingSchema },
       },
     },
-    async ({ caller, params: { id }, query: { updatedAt } }) => {
-      const { standing } = await write({
-        id,
-        userId: caller.id,
-        race: null,
-        updatedAt,
-      });
-      return standing;
-    },
+    async ({ caller, params: { id }, query: { updatedAt } }) =>
+      toStanding(await write({ id, runner: caller, race: null, updatedAt })),
   );
 
   app.post(
@@ -158,6 +137,7 @@ export const raceRoutes: Routes = async (app, { db, transact }) => {
         response: { 200: z.array(raceOutcomeSchema) },
       },
     },
-    ({ caller, body }) => transact(work => sync(work, caller.id, body)),
+    ({ caller, body }) =>
+      Promise.all(body.changes.map(change => sync(caller, change))),
   );
 };

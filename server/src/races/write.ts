@@ -1,75 +1,76 @@
-import {
-  acceptedStamp,
-  compareText,
-  FUTURE_DATE_MESSAGE,
-  latestTodayOnEarth,
-  MAX_RACES_PER_RUNNER,
-  supersedes,
-  type RaceFields,
-} from '@running-club/core';
+import { compareText, MAX_RACES_PER_RUNNER } from '@running-club/core';
 import { sql } from 'kysely';
 
-import { toIso } from '../clock';
+import { coalesce } from '../db/batches';
 import type { Db, RaceRow } from '../db/schema';
-import type { Work } from '../db/transact';
-import { againstRule, notFound, Refusal, unauthorized } from '../http/refusal';
-import { distinct } from '../lists';
-import { DELETED_DETAILS, toDetails } from './rows';
-
-export interface RaceWrite {
-  id: string;
-  userId: string;
-  /** Null deletes. */
-  race: RaceFields | null;
-  updatedAt?: string;
-  /** Leaves whatever has this id alone. */
-  onlyIfNew?: boolean;
-}
+import { Overtaken, retryOnContention, type Work } from '../db/transact';
+import { Refusal, unauthorized } from '../http/refusal';
+import { distinct, groupBy } from '../lists';
+import type { Services } from '../services';
+import { decide, isLive, type RaceWrite } from './decide';
+import { findPrsAmong, isPr } from './read';
+import { DELETED_DETAILS } from './rows';
 
 /** What stands after a write, and whether that write brought it into being. */
 export interface Written {
   row: RaceRow;
   created: boolean;
+  isPr: boolean;
 }
 
-const isLive = (row: RaceRow | undefined): row is RaceRow & { deleted: 0 } =>
-  row?.deleted === 0;
+type Outcomes = Map<RaceWrite, Written | Refusal>;
 
-function decide(
-  write: RaceWrite,
-  standing: RaceRow | undefined,
-  raceCount: number,
-  now: number,
-): RaceRow | Refusal {
-  const { id, userId, race } = write;
-  if (standing && standing.userId !== userId) {
-    return notFound('race');
-  }
-  if (race && race.date > latestTodayOnEarth(now)) {
-    return againstRule('future_date', FUTURE_DATE_MESSAGE, 'date');
-  }
-  const stamp = acceptedStamp(
-    write.updatedAt ? Date.parse(write.updatedAt) : undefined,
-    now,
-  );
-  if (
-    standing &&
-    (write.onlyIfNew || !supersedes(stamp, Date.parse(standing.updatedAt)))
-  ) {
-    return standing;
-  }
-  const updatedAt = toIso(stamp);
-  if (!race) {
-    return { id, userId, ...DELETED_DETAILS, createdAt: updatedAt, updatedAt };
-  }
-  if (!isLive(standing) && raceCount >= MAX_RACES_PER_RUNNER) {
-    return againstRule(
-      'too_many_races',
-      `A race log holds at most ${MAX_RACES_PER_RUNNER} races.`,
+/** Above this, only a count read under lock can keep a log within its limit. */
+const ROOMY_LOG = MAX_RACES_PER_RUNNER / 2;
+
+const OVERWRITE = Object.fromEntries(
+  [...Object.keys(DELETED_DETAILS), 'createdAt', 'updatedAt'].map(column => [
+    column,
+    sql.ref(`excluded.${column}`),
+  ]),
+);
+
+/** A trigger locks each row's runner, so the rows go in the order that runners are locked in. */
+const insertRaces = (db: Db, rows: RaceRow[]) =>
+  db
+    .insertInto('races')
+    .values(
+      rows.toSorted(
+        (a, b) => compareText(a.userId, b.userId) || compareText(a.id, b.id),
+      ),
     );
+
+/** Most writes add a race, which needs no read first. Leaves out those whose id is taken. */
+async function addNew(
+  db: Db,
+  now: number,
+  writes: readonly RaceWrite[],
+): Promise<Outcomes> {
+  const hopeful = groupBy(writes, write => write.id).flatMap(([write]) => {
+    const { raceCount } = write.runner;
+    const row = decide(write, undefined, raceCount, now);
+    return row instanceof Refusal || !isLive(row) || raceCount > ROOMY_LOG
+      ? []
+      : { write, row };
+  });
+  const outcomes: Outcomes = new Map();
+  if (hopeful.length === 0) {
+    return outcomes;
   }
-  const createdAt = isLive(standing) ? standing.createdAt : updatedAt;
-  return { id, userId, ...toDetails(race), createdAt, updatedAt };
+  const added = await insertRaces(
+    db,
+    hopeful.map(({ row }) => row),
+  )
+    .onConflict(conflict => conflict.doNothing())
+    .returning(['id', isPr])
+    .execute();
+  const prFlags = new Map(added.map(race => [race.id, race.isPr]));
+  for (const { write, row } of hopeful) {
+    if (prFlags.has(row.id)) {
+      outcomes.set(write, { row, created: true, isPr: !!prFlags.get(row.id) });
+    }
+  }
+  return outcomes;
 }
 
 /** A runner's row is the lock on their race log. */
@@ -84,104 +85,84 @@ async function lockRaceCounts(db: Db, userIds: string[]) {
   return new Map(users.map(user => [user.id, user.raceCount]));
 }
 
-const OVERWRITE = Object.fromEntries(
-  [...Object.keys(DELETED_DETAILS), 'createdAt', 'updatedAt'].map(column => [
-    column,
-    sql.ref(`excluded.${column}`),
-  ]),
-);
-
-/** Answers the ids that were stored: all, unless another runner has just taken one. */
-async function store(db: Db, rows: RaceRow[]): Promise<Set<string>> {
-  const stored = await db
-    .insertInto('races')
-    .values(rows.sort((a, b) => compareText(a.id, b.id)))
+/** Overwrites only rows that were read, since no lock covers an id that is still free. */
+async function store(db: Db, rows: RaceRow[], readIds: string[]) {
+  const stored = await insertRaces(db, rows)
     .onConflict(conflict =>
       conflict
         .column('id')
         .doUpdateSet(OVERWRITE)
-        .whereRef('races.userId', '=', 'excluded.userId'),
+        .where('races.id', 'in', readIds),
     )
     .returning('id')
     .execute();
-  return new Set(stored.map(({ id }) => id));
-}
-
-/** `gains` has a runner's net change in races. */
-async function adjustRaceCounts(db: Db, gains: Map<string, number>) {
-  for (const gain of distinct([...gains.values()]).filter(Boolean)) {
-    const userIds = [...gains.keys()].filter(id => gains.get(id) === gain);
-    await db
-      .updateTable('users')
-      .set(eb => ({ raceCount: eb('raceCount', '+', gain) }))
-      .where('id', 'in', userIds)
-      .execute();
+  if (stored.length < rows.length) {
+    throw new Overtaken();
   }
 }
 
-/** Applies writes in order, for any number of runners. A refusal holds back no other write. */
-export async function writeRaces(
+/** Applies writes in order, each against what stands. */
+async function applyUnderLock(
   { db, now }: Work,
   writes: readonly RaceWrite[],
-): Promise<(Written | Refusal)[]> {
+): Promise<Outcomes> {
+  const ids = writes.map(write => write.id);
   const counts = await lockRaceCounts(
     db,
-    distinct(writes.map(write => write.userId)),
+    distinct(writes.map(write => write.runner.id)),
   );
   const found = await db
     .selectFrom('races')
     .selectAll()
-    .where(
-      'id',
-      'in',
-      writes.map(write => write.id),
-    )
+    .where('id', 'in', ids)
     .execute();
   const before = new Map(found.map(row => [row.id, row]));
   const changed = new Map<string, RaceRow>();
-  const gains = new Map<string, number>();
-  const countChange = (
-    from: RaceRow | undefined,
-    to: RaceRow | undefined,
-    userId: string,
-  ) =>
-    gains.set(
-      userId,
-      (gains.get(userId) ?? 0) + Number(isLive(to)) - Number(isLive(from)),
-    );
 
-  const outcomes = writes.map(write => {
-    const count = counts.get(write.userId);
+  function apply(write: RaceWrite) {
+    const count = counts.get(write.runner.id);
     if (count === undefined) {
       return unauthorized();
     }
     const standing = changed.get(write.id) ?? before.get(write.id);
-    const row = decide(
-      write,
-      standing,
-      count + (gains.get(write.userId) ?? 0),
-      now,
-    );
+    const row = decide(write, standing, count, now);
     if (row instanceof Refusal) {
       return row;
     }
+    const gain = Number(isLive(row)) - Number(isLive(standing));
+    counts.set(row.userId, count + gain);
     if (row !== standing) {
       changed.set(row.id, row);
-      countChange(standing, row, row.userId);
     }
-    return { row, created: isLive(row) && !isLive(standing) };
-  });
-  if (changed.size === 0) {
-    return outcomes;
+    return { row, created: gain > 0 };
   }
 
-  const stored = await store(db, [...changed.values()]);
-  const lost = [...changed.values()].filter(({ id }) => !stored.has(id));
-  lost.forEach(row => countChange(row, undefined, row.userId));
-  await adjustRaceCounts(db, gains);
-  return outcomes.map((outcome, index) =>
-    lost.some(({ id }) => id === writes[index]?.id)
-      ? notFound('race')
-      : outcome,
+  const applied = writes.map(write => [write, apply(write)] as const);
+  if (changed.size > 0) {
+    await store(db, [...changed.values()], [...before.keys()]);
+  }
+  const prs = await findPrsAmong(db, ids);
+  return new Map(
+    applied.map(([write, outcome]) => [
+      write,
+      outcome instanceof Refusal
+        ? outcome
+        : { ...outcome, isPr: prs.has(write.id) },
+    ]),
   );
+}
+
+/** Concurrent writes share a commit, and so one sync to disk. A refusal holds back no other write. */
+export function createRaceWriter({ db, transact, clock }: Services) {
+  return coalesce(async (writes: readonly RaceWrite[]) => {
+    const added = await retryOnContention(() =>
+      addNew(db, clock.now(), writes),
+    );
+    const rest = writes.filter(write => !added.has(write));
+    const applied =
+      rest.length > 0
+        ? await transact(work => applyUnderLock(work, rest))
+        : undefined;
+    return writes.map(write => (added.get(write) ?? applied?.get(write))!);
+  });
 }
