@@ -2,6 +2,7 @@ import type { Member, Role } from '@running-club/core';
 import { sql, type InferResult } from 'kysely';
 
 import { toIso } from '../clock';
+import { unindexed } from '../db/planner';
 import type { Db } from '../db/schema';
 import { notFound } from '../http/refusal';
 
@@ -63,15 +64,12 @@ export function holdMembers(
   clubId: string,
   userIds: readonly string[],
 ) {
-  return (
-    db
-      .selectFrom('users')
-      .select(['id', 'displayName'])
-      .where('id', 'in', userIds)
-      // Not a plain comparison, which could lead a planner through the whole club.
-      .where(sql`"clubId" || ''`, '=', clubId)
-      .orderBy('id')
-      .forShare()
-      .execute()
-  );
+  return db
+    .selectFrom('users')
+    .select(['id', 'displayName'])
+    .where('id', 'in', userIds)
+    .where(unindexed('clubId'), '=', clubId)
+    .orderBy('id')
+    .forShare()
+    .execute();
 }

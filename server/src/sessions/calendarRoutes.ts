@@ -7,6 +7,7 @@ import { hashSecret, randomSecret } from '../auth/secrets';
 import type { Db } from '../db/schema';
 import { notFound } from '../http/refusal';
 import { PUBLIC, type Routes } from '../http/routes';
+import { selectOwnSessions } from './read';
 
 const PAST_MS = 90 * DAY_MS;
 const REFRESH_SECONDS = 3600;
@@ -19,22 +20,11 @@ async function renderCalendar(
   const owner = await db
     .selectFrom('users')
     .innerJoin('clubs', 'clubs.id', 'users.clubId')
-    .select(['users.id', 'clubId', 'clubs.name as clubName'])
+    .select(['users.id', 'clubs.id as clubId', 'clubs.name as clubName'])
     .where('calendarHash', '=', hashSecret(secret))
     .executeTakeFirstOrThrow(() => notFound('calendar'));
-  const sessions = await db
-    .selectFrom('registrations')
-    .innerJoin('sessions', 'sessions.id', 'registrations.sessionId')
-    .innerJoin('sites', 'sites.id', 'sessions.siteId')
-    .selectAll('sessions')
-    .select([
-      'sites.name as siteName',
-      'meetingPlace',
-      'registrations.status as myStatus',
-      'registrations.revision as myRevision',
-    ])
-    .where('userId', '=', owner.id)
-    .where('sessions.clubId', '=', owner.clubId)
+  const sessions = await selectOwnSessions(db, owner)
+    .select(['own.status as myStatus', 'own.revision as myRevision'])
     .where('startAt', '>=', now - PAST_MS)
     .orderBy('startAt')
     .execute();

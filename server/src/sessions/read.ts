@@ -13,6 +13,7 @@ import { sql, type InferResult } from 'kysely';
 import { requireManagerOf, type ClubCaller } from '../auth/caller';
 import { toIso } from '../clock';
 import type { Db, SessionRow } from '../db/schema';
+import { unindexed } from '../db/planner';
 import { notFound } from '../http/refusal';
 
 const LONGEST_SESSION_MS =
@@ -20,8 +21,8 @@ const LONGEST_SESSION_MS =
 
 type Viewer = Pick<ClubCaller, 'id' | 'clubId'>;
 
-/** The club's sessions as one member sees them, in a single query. */
-export const selectSessions = (db: Db, viewer: Viewer) =>
+/** Sessions of any club as one member sees them, in a single query. */
+const selectViews = (db: Db, viewer: Viewer) =>
   db
     .selectFrom('sessions')
     .innerJoin('sites', 'sites.id', 'sessions.siteId')
@@ -41,8 +42,17 @@ export const selectSessions = (db: Db, viewer: Viewer) =>
         join waitlist ahead on ahead."sessionId" = mine."sessionId" and ahead.seq <= mine.seq
         where mine."sessionId" = sessions.id and mine."userId" = ${viewer.id}
       )`.as('placeInLine'),
-    ])
-    .where('sessions.clubId', '=', viewer.clubId);
+    ]);
+
+export const selectSessions = (db: Db, viewer: Viewer) =>
+  selectViews(db, viewer).where('sessions.clubId', '=', viewer.clubId);
+
+/** Every session of the club that the viewer has ever signed up for or walked in to. */
+export const selectOwnSessions = (db: Db, viewer: Viewer) =>
+  selectViews(db, viewer)
+    .innerJoin('registrations as own', 'own.sessionId', 'sessions.id')
+    .where('own.userId', '=', viewer.id)
+    .where(unindexed('sessions.clubId'), '=', viewer.clubId);
 
 type SessionView = InferResult<ReturnType<typeof selectSessions>>[number];
 

@@ -17,7 +17,12 @@ import { againstRule } from '../http/refusal';
 import { createdOrFound, idParams, type Routes } from '../http/routes';
 import { cancelSession, changeSession, previewCancellation } from './change';
 import { createSession } from './create';
-import { selectSessions, toSession, viewSession } from './read';
+import {
+  selectOwnSessions,
+  selectSessions,
+  toSession,
+  viewSession,
+} from './read';
 import { createSeries } from './series';
 
 const MAX_RANGE_DAYS = 400;
@@ -65,13 +70,8 @@ export const sessionRoutes: Routes = async (app, { db, transact, clock }) => {
     '/me/sessions',
     { schema: { response: manySessions } },
     async ({ caller }) => {
-      const registered = db
-        .selectFrom('registrations')
-        .select('sessionId')
-        .where('userId', '=', caller.id)
-        .where('status', '!=', 'cancelled');
-      const rows = await selectSessions(db, requireMember(caller))
-        .where('sessions.id', 'in', registered)
+      const rows = await selectOwnSessions(db, requireMember(caller))
+        .where('own.status', '!=', 'cancelled')
         .where('startAt', '<=', clock.now())
         .orderBy('startAt', 'desc')
         .limit(MAX_PAST_SESSIONS)
