@@ -49,6 +49,38 @@ test.each([
   });
 });
 
+test.each(['utf8', 'windows-1251'])(
+  'letters beyond ASCII read right far down a long %s file',
+  async encoding => {
+    const plain = 'Park run,2026-06-14,5,7,0:25:05\n'.repeat(9000);
+    const name = 'Московский марафон';
+    const file = CLEAN.replace('\nCôte d’Or', `\n${plain}${name}`);
+    const { rows } = await preview(iconv.encode(file, encoding));
+    expect(rows.at(-1).name).toBe(name);
+  },
+);
+
+test('a file that does not name its alphabet says so, if it has accents', async () => {
+  const polish = CLEAN.replace('Côte d’Or', 'Półmaraton Łódź');
+  const noteOn = async file => (await preview(file)).note;
+  expect(await noteOn(iconv.encode(polish, 'windows-1250'))).toContain('UTF-8');
+  expect(await noteOn(polish)).toBeUndefined();
+  expect(await noteOn(CLEAN.replace('Côte d’Or', 'Plain'))).toBeUndefined();
+});
+
+test.each([
+  ['6,855', 21.1, 6855],
+  ['6.855', 21.1, 6855],
+  ['6\u00a0855', 21.1, 6855],
+  ['12,345.6', 42.2, 12_346],
+  ['12.345,0', 42.2, 12_345],
+  ['1499.250', 5, 1500],
+  ['12.345', 0.1, 13],
+])('%s seconds over %d km is %d s', async (time, km, officialTimeSec) => {
+  const file = `Race;Date;km;Time (seconds)\nA;2026-06-14;${km};${time}`;
+  expect((await preview(file)).rows).toMatchObject([{ officialTimeSec }]);
+});
+
 test('what is ambiguous is asked, never guessed', async () => {
   const file = 'Name,Date,Distance,Time\nTen,03/04/2026,10,1:25:00\n';
   expect(await preview(file)).toMatchObject({
@@ -127,6 +159,7 @@ test.each([
     422,
     /not a CSV/,
   ],
+  ['an empty file', Buffer.alloc(0), 422, /empty/],
   ['an open quote', `${CLEAN}"A,2026-01-01,5,1,25:00\n`, 422, /Line 3/],
 ])('%s is refused with its cause', async (_, file, status, message) => {
   expect(await preview(file)).toMatchObject({

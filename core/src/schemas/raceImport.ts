@@ -68,6 +68,8 @@ export const importPreviewSchema = z.object({
   questions: z.array(questionSchema),
   /** Rides, swims and other activities that are not runs. */
   leftOut: z.number(),
+  /** About the file as a whole. */
+  note: z.string().optional(),
   headers: z.array(z.string()),
   /** The column read for each field; -1 for none. */
   columns: z.record(z.enum(IMPORT_FIELDS), z.number()),

@@ -5,6 +5,9 @@ import { questionsOn } from './questions';
 import { readRow } from './rows';
 import { readTable } from './table';
 
+const GUESSED_LETTERS =
+  'This file does not say which alphabet it uses. If accented letters look wrong, save it as "CSV UTF-8" and choose it again.';
+
 /** Reads a race-history file without saving anything. */
 export async function previewImport(
   bytes: Buffer,
@@ -18,6 +21,7 @@ export async function previewImport(
     rows: plan.rows.map(row => readRow(row, plan, today)),
     questions: questionsOn(plan, table.headers),
     leftOut: table.rows.length - plan.rows.length,
+    note: table.guessedLetters ? GUESSED_LETTERS : undefined,
     headers: table.headers,
     columns: { name, date, distance, time, bib },
   };

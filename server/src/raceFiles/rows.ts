@@ -73,7 +73,7 @@ function timeOf(
     const warning = `Read ${cell} as ${formatTime(meant)}: a spreadsheet took the minutes for hours.`;
     return { value: meant, warning };
   }
-  const reading = readTime(cell, plan.timeUnit);
+  const reading = readTime(cell, plan.timeUnit, distanceKm);
   return reading.ok
     ? { value: reading.seconds }
     : unreadable('time', cell, reading.message);

@@ -15,6 +15,8 @@ export interface TableRow {
 export interface Table {
   headers: string[];
   rows: TableRow[];
+  /** It has accents and is not Unicode, so which letters they are is a guess. */
+  guessedLetters: boolean;
 }
 
 /** What spreadsheets save. With every encoding allowed, one accent can pass for Chinese. */
@@ -48,15 +50,22 @@ const tooManyRows = () =>
     'The file has over 20,000 rows. Split it, and import each part.',
   );
 
-async function decode(bytes: Buffer): Promise<string> {
+async function decode(bytes: Buffer) {
   // Loaded on first use: its language models take tens of megabytes.
   const { detect } = await import('jschardet');
-  const { encoding } = detect(bytes, { detectEncodings: ENCODINGS });
+  // It samples only the start, and a long file's first accent may come late.
+  const firstAccent = bytes.findIndex(byte => byte > 127);
+  const { encoding } = detect(bytes.subarray(Math.max(0, firstAccent - 1000)), {
+    detectEncodings: ENCODINGS,
+  });
   if (!encoding) {
     throw notCsv();
   }
-  // iconv-lite drops a byte order mark by itself, and has no name for one.
-  return iconv.decode(bytes, encoding.replace('-SIG', ''));
+  return {
+    // iconv-lite drops a byte order mark by itself, and has no name for one.
+    decoded: iconv.decode(bytes, encoding.replace('-SIG', '')),
+    guessedLetters: firstAccent >= 0 && !/^utf/i.test(encoding),
+  };
 }
 
 /** Spreadsheets can trail a million empty rows. */
@@ -109,7 +118,11 @@ function findHeader(text: string) {
 }
 
 export async function readTable(bytes: Buffer, today: string): Promise<Table> {
-  const text = withoutEmptyTail(await decode(bytes)).replace(/\r\n?/g, '\n');
+  if (bytes.length === 0) {
+    throw new Refusal(422, 'empty_file', 'This file is empty. Choose another.');
+  }
+  const { decoded, guessedLetters } = await decode(bytes);
+  const text = withoutEmptyTail(decoded).replace(/\r\n?/g, '\n');
   if (/^\s*(<|[[{]\s*["[{]|%PDF)/.test(text)) {
     throw notCsv();
   }
@@ -137,5 +150,5 @@ export async function readTable(bytes: Buffer, today: string): Promise<Table> {
   const headers = header.cells.map(
     (cell, index) => (!headless && cell) || `Column ${index + 1}`,
   );
-  return { headers, rows: body };
+  return { headers, rows: body, guessedLetters };
 }

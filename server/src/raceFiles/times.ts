@@ -13,6 +13,15 @@ const NUMBER = /^\d+([.,]\d+)?$/;
 /** How a spreadsheet writes a time that has lost its format. */
 const FRACTION_OF_A_DAY = /^0[.,]\d{4,}$/;
 
+const GROUPED = /^\d\d?([.,'\s])\d{3}(?:(?!\1)[.,]\d+)?$/;
+
+/** "6,855" seconds has a thousands mark, unless it is a sprint timed to the millisecond. */
+function withoutGrouping(cell: string, distanceKm: number | null): string {
+  const mark = GROUPED.exec(cell)?.[1];
+  const isSprint = distanceKm !== null && distanceKm < 1;
+  return mark && !isSprint ? cell.replace(mark, '') : cell;
+}
+
 /** "1500" could be seconds, minutes or 15:00. "24.10" is read as runners type it. */
 export const needsTimeUnit = (cell: string) =>
   NUMBER.test(cell) && !FRACTION_OF_A_DAY.test(cell) && !/[.,]\d\d$/.test(cell);
@@ -35,8 +44,14 @@ function asTypedTime(cell: string, unit: TimeUnit | undefined): string {
     );
 }
 
-export const readTime = (cell: string, unit: TimeUnit | undefined) =>
-  parseTime(asTypedTime(cell, unit));
+export function readTime(
+  cell: string,
+  unit: TimeUnit | undefined,
+  distanceKm: number | null,
+) {
+  const amount = unit === 'seconds' ? withoutGrouping(cell, distanceKm) : cell;
+  return parseTime(asTypedTime(amount, unit));
+}
 
 /** The mm:ss that a spreadsheet took for hours, where nothing else makes sense. */
 export function misreadMinutes(cell: string, distanceKm: number | null) {
