@@ -5,7 +5,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { createRaceLog } from '@/stores/raceLog';
 
 import { ok, raceFields, signUp } from '../../server/test/club';
-import { withRealServer } from './realServer';
+import { withRealServer } from './support/realServer';
 
 const server = withRealServer();
 

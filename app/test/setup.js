@@ -8,6 +8,7 @@ const FAKES = {
   '@react-native-community/netinfo': 'network',
   '@react-native-documents/picker': 'picker',
   'react-native/Libraries/AppState/AppState': 'appState',
+  'react-native/Libraries/Linking/Linking': 'systemSettings',
   'react-native-background-fetch': 'backgroundFetch',
   'react-native-encrypted-storage': 'encryptedStorage',
   'react-native-haptic-feedback': 'haptics',

@@ -12,7 +12,9 @@ test.each(PLATFORMS)(
   async os => {
     runOn(os);
     await require('@/device/share').shareViewAsImage({}, CARD);
-    expect(viewShot.captures).toEqual([{ width: 1080, height: 1350 }]);
+    expect(viewShot.captures).toEqual([
+      { format: 'png', width: 1080, height: 1350 },
+    ]);
     expect(shareSheet.shared).toMatchObject([
       { fileName: 'Mill-Lane-5-10K.png', type: 'image/png' },
     ]);

@@ -1,4 +1,4 @@
-import { lasting } from './lasting';
+import { lasting, untilKilled } from './lasting';
 
 /** Set `failure` to an error, and every write rejects with it. */
 export const asyncStorage = lasting('asyncStorage', () => ({
@@ -13,7 +13,7 @@ function writable() {
   return asyncStorage.items;
 }
 
-const store = {
+const store = untilKilled({
   getItem: async key => asyncStorage.items.get(key) ?? null,
   getAllKeys: async () => [...asyncStorage.items.keys()],
   getMany: async keys =>
@@ -25,6 +25,6 @@ const store = {
     Object.entries(entries).forEach(entry => writable().set(...entry)),
   removeItem: key => store.removeMany([key]),
   removeMany: async keys => keys.forEach(key => writable().delete(key)),
-};
+});
 
 export const library = { default: store, createAsyncStorage: () => store };

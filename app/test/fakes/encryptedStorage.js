@@ -1,4 +1,4 @@
-import { lasting } from './lasting';
+import { lasting, untilKilled } from './lasting';
 
 /** Set `failure` to an error, and every call rejects with it. */
 export const encryptedStorage = lasting('encryptedStorage', () => ({
@@ -14,9 +14,9 @@ async function open() {
 }
 
 export const library = {
-  default: {
+  default: untilKilled({
     getItem: async key => (await open()).get(key) ?? null,
     setItem: async (key, value) => (await open()).set(key, value),
     removeItem: async key => (await open()).delete(key),
-  },
+  }),
 };

@@ -1,11 +1,12 @@
 /* eslint-env jest */
-import { dropListeners, restoreDefaults } from './lasting';
+import { endRun, restoreDefaults } from './lasting';
 
 export { appState } from './appState';
 export { asyncStorage } from './asyncStorage';
 export { backgroundFetch } from './backgroundFetch';
 export { brightness } from './brightness';
 export { camera } from './camera';
+export { clock } from './clock';
 export { encryptedStorage } from './encryptedStorage';
 export { haptics } from './haptics';
 export { network } from './network';
@@ -13,11 +14,12 @@ export { notifications } from './notifications';
 export { permissions } from './permissions';
 export { picker } from './picker';
 export { shareSheet } from './shareSheet';
+export { systemSettings } from './systemSettings';
 export { viewShot } from './viewShot';
 
 /** Kills the app and keeps the phone. `require` the app again to start it. */
 export function restartApp() {
-  dropListeners();
+  endRun();
   jest.resetModules();
 }
 

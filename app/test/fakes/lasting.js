@@ -20,7 +20,21 @@ export function emit(state, event) {
   return Promise.all([...state.listeners].map(listener => listener(event)));
 }
 
-export function dropListeners() {
+const app = (globalThis.fakePhoneApp ??= { run: 0 });
+
+/** A killed app's unfinished work stops at its next call to one of `methods`. */
+export function untilKilled(methods) {
+  const { run } = app;
+  return Object.fromEntries(
+    Object.entries(methods).map(([name, method]) => [
+      name,
+      (...args) => (run === app.run ? method(...args) : new Promise(() => {})),
+    ]),
+  );
+}
+
+export function endRun() {
+  app.run += 1;
   parts.forEach(({ state }) => state.listeners.clear());
 }
 

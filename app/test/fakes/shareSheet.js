@@ -6,9 +6,11 @@ import { lasting } from './lasting';
 export const shareSheet = lasting('shareSheet', () => ({
   shared: [],
   closedByUser: false,
+  timesOpened: 0,
 }));
 
 async function open({ message, urls, filenames, type, failOnCancel = true }) {
+  shareSheet.timesOpened += 1;
   if (shareSheet.closedByUser) {
     if (failOnCancel) {
       throw new Error('User did not share');
