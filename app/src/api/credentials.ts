@@ -11,10 +11,18 @@ interface VaultRecord extends Tokens {
 export interface SignIn {
   readonly userId: string;
   tokens: Tokens;
+  /** Aborts its calls when it ends, so that none holds up the next account. */
+  readonly calls: AbortController;
   renewal?: Promise<void>;
 }
 
 let current: SignIn | null = null;
+
+const signInOf = (userId: string, tokens: Tokens): SignIn => ({
+  userId,
+  tokens,
+  calls: new AbortController(),
+});
 
 async function readVault(): Promise<SignIn | null> {
   const stored = await tokenVault.read();
@@ -22,7 +30,7 @@ async function readVault(): Promise<SignIn | null> {
     return null;
   }
   const { userId, accessToken, refreshToken }: VaultRecord = JSON.parse(stored);
-  return { userId, tokens: { accessToken, refreshToken } };
+  return signInOf(userId, { accessToken, refreshToken });
 }
 
 function writeVault({ userId, tokens }: SignIn) {
@@ -38,7 +46,7 @@ export const credentials = {
   },
 
   async begin(userId: string, tokens: Tokens) {
-    current = { userId, tokens };
+    current = signInOf(userId, tokens);
     await writeVault(current);
   },
 
@@ -57,6 +65,7 @@ export const credentials = {
   },
 
   async end() {
+    current?.calls.abort();
     current = null;
     await tokenVault.clear();
   },

@@ -30,12 +30,13 @@ export async function send<T>(
   accessToken?: string,
 ): Promise<T> {
   const Authorization = accessToken && `Bearer ${accessToken}`;
+  const sentAt = Date.now();
   const response = await http
     .request({ ...config, headers: { ...config.headers, Authorization } })
     .catch(() => undefined);
   const serverTime = Number(response?.headers[SERVER_TIME_HEADER]);
   if (serverTime) {
-    serverClock.hear(serverTime);
+    serverClock.hear(serverTime, sentAt);
   }
   if (!response || response.status >= 300) {
     throw errorFrom(response);
@@ -47,6 +48,14 @@ export async function send<T>(
   return reply.data;
 }
 
+/** Answers the error for the call that found the sign-in refused. */
+function end(signIn: SignIn): ApiError {
+  if (signIn === credentials.current()) {
+    handleSignInEnded();
+  }
+  return signedOutError();
+}
+
 async function fetchNewTokens(signIn: SignIn) {
   try {
     const refreshToken = await credentials.newestRefreshToken(signIn);
@@ -54,17 +63,12 @@ async function fetchNewTokens(signIn: SignIn) {
       method: 'POST',
       url: '/auth/refresh',
       data: { refreshToken },
+      signal: signIn.calls.signal,
     });
     await credentials.rotate(signIn, tokens);
   } catch (error) {
     // Only the server's own refusal signs the runner out; no signal doesn't.
-    if (!isRefusal(error)) {
-      throw error;
-    }
-    if (signIn === credentials.current()) {
-      handleSignInEnded();
-    }
-    throw signedOutError();
+    throw isRefusal(error) ? end(signIn) : error;
   } finally {
     signIn.renewal = undefined;
   }
@@ -77,6 +81,32 @@ export async function renew(signIn: SignIn, refusedToken: string) {
   }
 }
 
+const isUnauthorized = (error: unknown) =>
+  error instanceof ApiError && error.status === 401;
+
+/** A 401 gets one refresh. A second one ends the sign-in. */
+async function sendAs<T>(
+  signIn: SignIn,
+  replySchema: ZodType<T>,
+  config: AxiosRequestConfig,
+): Promise<T> {
+  const { signal } = signIn.calls;
+  const sendWith = (token: string) =>
+    send(replySchema, { ...config, signal }, token);
+  const { accessToken } = signIn.tokens;
+  try {
+    return await sendWith(accessToken);
+  } catch (error) {
+    if (!isUnauthorized(error)) {
+      throw error;
+    }
+  }
+  await renew(signIn, accessToken);
+  return sendWith(signIn.tokens.accessToken).catch(error => {
+    throw isUnauthorized(error) ? end(signIn) : error;
+  });
+}
+
 /** A call as the signed-in runner. */
 export async function call<T>(
   replySchema: ZodType<T>,
@@ -86,21 +116,12 @@ export async function call<T>(
   if (!signIn) {
     throw signedOutError();
   }
-  const { accessToken } = signIn.tokens;
-  const reply = await send(replySchema, config, accessToken).catch(
-    async error => {
-      if (!(error instanceof ApiError && error.status === 401)) {
-        throw error;
-      }
-      await renew(signIn, accessToken);
-      return send(replySchema, config, signIn.tokens.accessToken);
-    },
-  );
-  // One account's answer must never land in the next account's stores.
-  if (signIn !== credentials.current()) {
-    throw signedOutError();
-  }
-  return reply;
+  return sendAs(signIn, replySchema, config).finally(() => {
+    // One account's answer must never land in the next account's stores.
+    if (signIn !== credentials.current()) {
+      throw signedOutError();
+    }
+  });
 }
 
 export const get = <T>(schema: ZodType<T>, url: string, params?: object) =>

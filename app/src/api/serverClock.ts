@@ -1,8 +1,6 @@
 import { storage } from '@/device/storage';
 
 const KEY = 'clock.v1';
-/** Smaller differences are network delay, not worth a write to storage. */
-const NOTABLE_DRIFT_MS = 1000;
 
 let offset = 0;
 
@@ -16,11 +14,18 @@ export const serverClock = {
     offset = Number(await storage.get(KEY));
   },
 
-  hear(serverTime: number) {
-    const drift = serverTime - serverClock.now();
-    offset += drift;
-    if (Math.abs(drift) > NOTABLE_DRIFT_MS) {
-      // The next reply tells the time again, should this write fail.
+  /**
+   * The server read its clock at some point between `sentAt` and now, so the
+   * offset moves only as far as that proves it wrong. A slow reply, or one that
+   * waited while the app was suspended, then does not turn the clock back.
+   */
+  hear(serverTime: number, sentAt: number) {
+    const least = serverTime - Date.now();
+    const most = serverTime - sentAt;
+    const corrected = Math.max(least, Math.min(most, offset));
+    if (corrected !== offset) {
+      offset = corrected;
+      // The first reply after a restart tells the time again, should this write fail.
       storage.set(KEY, String(offset)).catch(() => {});
     }
   },

@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { ZodType } from 'zod';
 
 const database = createAsyncStorage('running-club');
 
@@ -37,5 +38,14 @@ export const storage = {
     await remove(await keysUnder(prefix));
   },
 };
+
+/** Undefined when the text is missing or damaged. Only for what can be had again. */
+export function parseStored<T>(schema: ZodType<T>, text: string | null) {
+  try {
+    return text ? schema.parse(JSON.parse(text)) : undefined;
+  } catch {
+    return undefined;
+  }
+}
 
 export type Storage = typeof storage;

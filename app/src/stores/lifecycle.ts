@@ -33,18 +33,25 @@ export function restoreApp() {
 
 /** Opens what is stored, and follows the connection and the foreground. */
 export function startApp() {
+  const stopNotifying = keepNotificationsUpdated();
   restoreApp();
+  void checkNotificationPermission();
   const stopWatching = watchConnection(online =>
     useConnection.setState({ online }),
   );
   const appState = AppState.addEventListener('change', state => {
     useLifecycle.setState({ inFront: state !== 'background' });
+    if (state !== 'active') {
+      return;
+    }
+    void checkNotificationPermission();
     // A launch in the background of a locked phone can't read the tokens.
-    if (state === 'active' && useLifecycle.getState().startError) {
+    if (useLifecycle.getState().startError) {
       restoreApp();
     }
   });
   return () => {
+    stopNotifying();
     stopWatching();
     appState.remove();
   };
@@ -53,7 +60,6 @@ export function startApp() {
 /** Runs while a member has the app in front of them and a connection. */
 export function stayInTouch() {
   void syncRaces();
-  void checkNotificationPermission();
   // Fetched ahead, for a runner who reaches the track with no signal.
   void myQrCode.refresh();
   const retry = setInterval(() => {
@@ -63,7 +69,6 @@ export function stayInTouch() {
   }, RETRY_SYNC_MS);
   const stops = [
     ...[me, club, inbox, upcomingSessions].map(remote => remote.watch()),
-    keepNotificationsUpdated(),
     goLive(),
   ];
   return () => {

@@ -9,7 +9,9 @@ import { create } from 'zustand';
 
 import { serverClock } from '@/api/serverClock';
 import { reportCrash } from '@/device/crashReports';
-import { pushGateway } from '@/device/push';
+import { pushGateway, type NotificationPermission } from '@/device/push';
+import { createQueue } from '@/device/queue';
+import { storage } from '@/device/storage';
 
 import { me } from './account';
 import { inbox } from './notices';
@@ -17,53 +19,101 @@ import { upcomingSessions } from './sessions';
 
 /** Older unread notices wait in the inbox without a notification. */
 const NEWS_FOR_MS = 7 * DAY_MS;
+const SIGNED_IN_AT_KEY = 'notifications.v1.since';
 
-type Permission = Awaited<ReturnType<typeof pushGateway.permission>>;
+export const useNotificationPermission = create<{
+  permission?: NotificationPermission;
+}>(() => ({}));
 
-export const useNotificationPermission = create<{ permission?: Permission }>(
-  () => ({}),
-);
+/** Notices from before a sign-in wait in the inbox, since an earlier sign-in may have shown them. */
+export const skipEarlierNotices = () =>
+  storage.set(SIGNED_IN_AT_KEY, String(serverClock.now()));
 
-function myReminders(): Reminder[] {
-  return (upcomingSessions.peek() ?? [])
-    .filter(session => session.myStatus === 'registered')
+export async function forgetNotifications() {
+  await Promise.all([
+    pushGateway.registerDevice(null),
+    storage.remove([SIGNED_IN_AT_KEY]),
+  ]);
+}
+
+/** Undefined until the sessions are known. */
+function myReminders(): Reminder[] | undefined {
+  const account = me.peek();
+  if (!account?.club || !account.preferences.reminders) {
+    return [];
+  }
+  return upcomingSessions
+    .peek()
+    ?.filter(session => session.myStatus === 'registered')
     .filter(session => !closedReason(session, serverClock.now()))
     .flatMap(remindersFor);
 }
 
-function isNews(notice: Notice, reminders: Reminder[]): boolean {
-  if (notice.read) {
-    return false;
-  }
-  // A reminder goes stale when its session moves, starts or is given up.
-  return notice.kind === 'reminder'
-    ? reminders.some(({ id }) => id === notice.notificationId)
-    : serverClock.now() - Date.parse(notice.createdAt) < NEWS_FOR_MS;
+/** A reminder goes stale when its session moves, starts or is given up, or the next one is due. */
+function isStaleReminder(notice: Notice, reminders: Reminder[]): boolean {
+  const own = reminders.find(({ id }) => id === notice.notificationId);
+  return (
+    !own ||
+    reminders.some(
+      ({ sessionId, dueAt }) =>
+        sessionId === own.sessionId &&
+        dueAt > own.dueAt &&
+        dueAt <= serverClock.now(),
+    )
+  );
 }
 
-/** Brings the device's notifications in line with the stores. The gateway shows each id once. */
-export async function updateNotifications() {
-  const preferences = me.peek()?.preferences;
-  if (!preferences || !upcomingSessions.peek()) {
-    return;
-  }
-  const reminders = preferences.reminders ? myReminders() : [];
-  await pushGateway.setPrefs(preferences.reminders, preferences.updates);
-  await pushGateway.schedule(
-    reminders.map(reminder => ({
-      ...reminder,
-      dueAt: serverClock.toDeviceTime(reminder.dueAt),
-    })),
-  );
-  for (const notice of [...(inbox.peek() ?? [])].reverse()) {
+async function showNews() {
+  const signedInAt = Number(await storage.get(SIGNED_IN_AT_KEY));
+  const since = Math.max(signedInAt, serverClock.now() - NEWS_FOR_MS);
+  const reminders = myReminders() ?? [];
+  const news = (inbox.peek() ?? [])
+    .filter(({ read, createdAt }) => !read && Date.parse(createdAt) >= since)
+    .filter(
+      notice =>
+        notice.kind !== 'reminder' || !isStaleReminder(notice, reminders),
+    );
+  for (const notice of news.reverse()) {
     const { notificationId: id, kind, title, body, sessionId } = notice;
-    if (id && isNews(notice, reminders)) {
+    if (id) {
       await pushGateway.show({ id, kind, title, body, sessionId });
     }
   }
 }
 
-async function notePermission(asked: Promise<Permission>) {
+async function alignWithStores() {
+  const preferences = me.peek()?.preferences;
+  if (!preferences) {
+    return;
+  }
+  await pushGateway.setPrefs(preferences.reminders, preferences.updates);
+  const reminders = myReminders();
+  if (reminders) {
+    await pushGateway.schedule(
+      reminders.map(reminder => ({
+        ...reminder,
+        dueAt: serverClock.toDeviceTime(reminder.dueAt),
+      })),
+    );
+  }
+  await showNews();
+}
+
+const inTurn = createQueue();
+let nextUpdate: Promise<void> | undefined;
+
+/**
+ * Brings the device's notifications in line with the stores. Calls made during
+ * an update share the one after it, and the gateway shows each id once.
+ */
+export function updateNotifications() {
+  return (nextUpdate ??= inTurn(() => {
+    nextUpdate = undefined;
+    return alignWithStores();
+  }));
+}
+
+async function notePermission(asked: Promise<NotificationPermission>) {
   useNotificationPermission.setState({ permission: await asked });
 }
 
@@ -82,22 +132,24 @@ export const openNotificationSettings = pushGateway.openSettings;
 export const onNotificationOpened: typeof pushGateway.onMessage = handler =>
   pushGateway.onMessage(handler);
 
-/** Seat counts change in bursts, and mostly change no reminder. */
-const SETTLE_MS = 200;
-
+/** Uses no timer, because timers stop once the app leaves the foreground. */
 export function keepNotificationsUpdated() {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  function updateSoon() {
-    timer ??= setTimeout(() => {
-      timer = undefined;
-      updateNotifications().catch(reportCrash);
-    }, SETTLE_MS);
+  let lastReminders: string | undefined;
+  function update() {
+    lastReminders = JSON.stringify(myReminders());
+    updateNotifications().catch(reportCrash);
   }
-  const stops = [me, inbox, upcomingSessions, useNotificationPermission].map(
-    store => store.subscribe(updateSoon),
-  );
-  return () => {
-    clearTimeout(timer);
-    stops.forEach(stop => stop());
-  };
+  // Seat counts change in bursts, and mostly change no reminder.
+  function updateIfRemindersChanged() {
+    if (JSON.stringify(myReminders()) !== lastReminders) {
+      update();
+    }
+  }
+  const stops = [
+    me.subscribe(update),
+    inbox.subscribe(update),
+    useNotificationPermission.subscribe(update),
+    upcomingSessions.subscribe(updateIfRemindersChanged),
+  ];
+  return () => stops.forEach(stop => stop());
 }

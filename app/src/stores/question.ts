@@ -20,9 +20,11 @@ interface OpenQuestion extends Question<unknown> {
 
 export const useQuestion = create<{ open?: OpenQuestion }>(() => ({}));
 
+export const dismissQuestion = () => useQuestion.getState().open?.choose();
+
 /** Shows a dialog. Resolves with the chosen value, or undefined when dismissed. */
 export function ask<T>(question: Question<T>): Promise<T | undefined> {
-  useQuestion.getState().open?.choose();
+  dismissQuestion();
   return new Promise(resolve => {
     function choose(index = -1) {
       useQuestion.setState({ open: undefined });

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import { isRefusal, messageOf } from '@/api/errors';
 import { reportCrash } from '@/device/crashReports';
-import { storage } from '@/device/storage';
+import { parseStored, storage } from '@/device/storage';
 
 export interface Snapshot<T> {
   data?: T;
@@ -143,7 +143,7 @@ export function createRemote<T, Arg = void>({ load, cache }: Source<T, Arg>) {
     async open(cachePrefix: string | null) {
       cacheKey = cache && cachePrefix ? cachePrefix + cache.name : null;
       const text = cacheKey && (await storage.get(cacheKey));
-      const data = text && cache?.schema.safeParse(JSON.parse(text)).data;
+      const data = cache && parseStored(cache.schema, text);
       useStore.setState(data ? { [keyOf()]: { data } } : {}, true);
     },
   };

@@ -12,6 +12,11 @@ export async function restoreSessionFilter() {
   useSessionFilter.setState({ filter: (await storage.get(KEY)) ?? 'all' });
 }
 
+export async function forgetSessionFilter() {
+  useSessionFilter.setState({ filter: 'all' });
+  await storage.remove([KEY]);
+}
+
 export function setSessionFilter(filter: string) {
   useSessionFilter.setState({ filter });
   storage.set(KEY, filter).catch(reportCrash);

@@ -1,5 +1,6 @@
 import {
   DAY_MS,
+  HOUR_MS,
   UPCOMING_DAYS,
   type NewSeries,
   type NewSession,
@@ -14,10 +15,16 @@ import { sessionList, sessionsApi } from '@/api/sessions';
 import { createRemote } from './remote';
 
 /** From a day back, so that sessions under way stay listed. */
+const sessionsAhead = (now: number) =>
+  sessionsApi.between(now - DAY_MS, now + UPCOMING_DAYS * DAY_MS);
+
 export const upcomingSessions = createRemote({
-  load() {
+  async load() {
+    const assumed = serverClock.now();
+    const sessions = await sessionsAhead(assumed);
+    // The reply can reveal that the phone's clock was changed since the last one.
     const now = serverClock.now();
-    return sessionsApi.between(now - DAY_MS, now + UPCOMING_DAYS * DAY_MS);
+    return Math.abs(now - assumed) > HOUR_MS ? sessionsAhead(now) : sessions;
   },
   cache: { name: 'sessions', schema: sessionList },
 });

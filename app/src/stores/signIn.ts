@@ -3,15 +3,19 @@ import { create } from 'zustand';
 
 import { onSignInEnded } from '@/api';
 import { accountApi } from '@/api/account';
-import { credentials } from '@/api/credentials';
+import { credentials, type SignIn } from '@/api/credentials';
+import { isRefusal } from '@/api/errors';
 import { serverClock } from '@/api/serverClock';
 import { reportCrash } from '@/device/crashReports';
 import { pushGateway } from '@/device/push';
 
 import { me } from './account';
+import { forgetNotifications, skipEarlierNotices } from './notifications';
+import { dismissQuestion } from './question';
 import { raceLog } from './races';
 import { eraseCachedAnswers, openRemotes } from './remote';
 import { restoreServer } from './server';
+import { forgetSessionFilter } from './sessionFilter';
 
 interface SignInState {
   status: 'starting' | 'signedOut' | 'signedIn';
@@ -36,17 +40,26 @@ async function closeAccount({ forced }: { forced: boolean }) {
   }
   const ended = credentials.end();
   useSignIn.setState({ status: 'signedOut', wasForcedOut: forced });
+  dismissQuestion();
   await Promise.all([
     ended,
     openRemotes(null),
     eraseCachedAnswers(userId),
     // Unsent edits outlast a forced sign-out, and wait for the same account.
     raceLog.close({ keepUnsent: forced }),
-    pushGateway.registerDevice(null),
+    forgetNotifications(),
   ]);
+  // Last, since dismissing the filter's own dialog stores the filter again.
+  await forgetSessionFilter();
 }
 
-onSignInEnded(() => closeAccount({ forced: true }).catch(reportCrash));
+/** The sign-in whose deletion the server may have accepted, though no reply said so. */
+let maybeDeleted: SignIn | null = null;
+
+onSignInEnded(() => {
+  const forced = credentials.current() !== maybeDeleted;
+  closeAccount({ forced }).catch(reportCrash);
+});
 
 async function restore() {
   await Promise.all([
@@ -77,6 +90,7 @@ export function restoreSignIn() {
 
 async function begin(tokens: Tokens) {
   const owner = await accountApi.ownerOf(tokens.accessToken);
+  await skipEarlierNotices();
   await openAccount(owner.id);
   me.put(undefined, owner);
   await credentials.begin(owner.id, tokens);
@@ -102,6 +116,12 @@ export async function signOut() {
 }
 
 export async function requestDeletion() {
-  await accountApi.requestDeletion();
+  maybeDeleted = credentials.current();
+  await accountApi.requestDeletion().catch(error => {
+    if (isRefusal(error)) {
+      maybeDeleted = null;
+    }
+    throw error;
+  });
   await closeAccount({ forced: false });
 }

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { storage } from '../storage';
+import { parseStored, storage } from '../storage';
 
 const LEDGER_KEY = 'notifications.v1';
 /** Far more than an inbox holds, so that a forgotten id is never offered again. */
@@ -27,12 +27,7 @@ export const newLedger = (account: string): Ledger => ({
 
 /** Null when nobody is signed in, or what was stored is unreadable. */
 export async function loadLedger(): Promise<Ledger | null> {
-  const stored = await storage.get(LEDGER_KEY);
-  try {
-    return stored ? ledgerSchema.parse(JSON.parse(stored)) : null;
-  } catch {
-    return null;
-  }
+  return parseStored(ledgerSchema, await storage.get(LEDGER_KEY)) ?? null;
 }
 
 export async function saveLedger(ledger: Ledger): Promise<void> {
