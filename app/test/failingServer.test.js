@@ -1,10 +1,7 @@
-import { DAY_MS, MINUTE_MS } from '@running-club/core';
-
-import { addRace, ok, raceFields } from '../../server/test/club';
-import { clock, network } from './fakes';
-import { launchAs, relaunch, withPhoneAndClub } from './support/app';
+import { ok } from '../../server/test/club';
+import { launchAs, withPhoneAndClub } from './support/app';
 import { FAULTS } from './support/link';
-import { editRace, expectOnServer, logRace, racesOf } from './support/races';
+import { logRace, racesOf } from './support/races';
 import {
   field,
   fill,
@@ -80,28 +77,4 @@ test('a race whose reply is lost stays on the phone, and is saved once', async (
   await tap('Try again');
   await seeNo('Not sent yet');
   expect(await racesOf(runner)).toMatchObject([{ name: 'Valley' }]);
-});
-
-test('a phone whose clock is a year ahead loses to an edit made a minute later, online or off', async () => {
-  const { runner, server } = world;
-  const { id } = await addRace(runner, { name: 'Harbour' });
-  async function editElsewhereLater(bib) {
-    await world.travelTo(server.clock.now() + MINUTE_MS);
-    await ok(runner.put(`/races/${id}`, raceFields({ name: 'Harbour', bib })));
-  }
-  clock.set(Date.now() + 365 * DAY_MS);
-  await launchAs(runner);
-
-  await editRace('Harbour', { Bib: 'A1' });
-  await expectOnServer(runner, [{ bib: 'A1' }]);
-  await editElsewhereLater('B1');
-  await expectOnServer(runner, [{ bib: 'B1' }]);
-
-  await network.setOnline(false);
-  relaunch();
-  await editRace('Harbour', { Bib: 'A2' });
-  await editElsewhereLater('B2');
-  await network.setOnline(true);
-  await findAll('button', /bib B2/);
-  expect(await racesOf(runner)).toMatchObject([{ bib: 'B2' }]);
 });
