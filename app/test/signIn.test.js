@@ -122,6 +122,20 @@ test('a call that is refused again after one refresh signs the runner out', asyn
   expect(world.link.countOf('POST /races/sync')).toBe(2);
 });
 
+test('a token that expired while its refresh waited on a suspended app signs nobody out', async () => {
+  const { link, runner, server } = world;
+  await queueRace('Valley');
+  await world.travelTo(server.clock.now() + HOUR_MS);
+  const replies = link.holdReplies(REFRESH);
+  await network.setOnline(true);
+  await eventually(() => expect(replies.count()).toBe(1));
+  await world.travelTo(server.clock.now() + HOUR_MS);
+
+  replies.release();
+  await expectOnServer(runner, [{ name: 'Valley' }, { name: 'Harbour' }]);
+  await see('Harbour');
+});
+
 test('a forced sign-out closes an open question', async () => {
   await openTab('Profile');
   await tap('Request data deletion');

@@ -14,6 +14,8 @@ export interface SignIn {
   /** Aborts its calls when it ends, so that none holds up the next account. */
   readonly calls: AbortController;
   renewal?: Promise<void>;
+  /** When the refresh that brought `tokens` was sent, by the phone's clock. */
+  renewedAt?: number;
 }
 
 let current: SignIn | null = null;

@@ -1,4 +1,8 @@
-import { SERVER_TIME_HEADER, tokensSchema } from '@running-club/core';
+import {
+  MINUTE_MS,
+  SERVER_TIME_HEADER,
+  tokensSchema,
+} from '@running-club/core';
 import axios, { type AxiosRequestConfig } from 'axios';
 import type { ZodType } from 'zod';
 
@@ -13,6 +17,8 @@ import {
 import { serverClock } from './serverClock';
 
 const TIMEOUT_MS = 20_000;
+/** Well within an access token's life. */
+const SURELY_UNEXPIRED_MS = 5 * MINUTE_MS;
 
 export const http = axios.create({ timeout: TIMEOUT_MS, validateStatus: null });
 
@@ -59,12 +65,14 @@ function end(signIn: SignIn): ApiError {
 async function fetchNewTokens(signIn: SignIn) {
   try {
     const refreshToken = await credentials.newestRefreshToken(signIn);
+    const sentAt = Date.now();
     const tokens = await send(tokensSchema, {
       method: 'POST',
       url: '/auth/refresh',
       data: { refreshToken },
       signal: signIn.calls.signal,
     });
+    signIn.renewedAt = sentAt;
     await credentials.rotate(signIn, tokens);
   } catch (error) {
     // Only the server's own refusal signs the runner out; no signal doesn't.
@@ -103,7 +111,14 @@ async function sendAs<T>(
   }
   await renew(signIn, accessToken);
   return sendWith(signIn.tokens.accessToken).catch(error => {
-    throw isUnauthorized(error) ? end(signIn) : error;
+    if (!isUnauthorized(error)) {
+      throw error;
+    }
+    if (Date.now() - (signIn.renewedAt ?? 0) < SURELY_UNEXPIRED_MS) {
+      throw end(signIn);
+    }
+    // The app was suspended meanwhile, and the new token has expired too.
+    return sendAs(signIn, replySchema, config);
   });
 }
 
