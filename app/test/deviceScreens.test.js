@@ -34,7 +34,7 @@ test.each(PLATFORMS)(
     await addRace(world.runner, { name: 'Harbour' });
     runOn(os);
     await launchAs(world.runner);
-    await tap(/^Harbour,/);
+    await tap('Harbour');
     await tap('Share');
 
     shareSheet.closedByUser = true;

@@ -3,8 +3,14 @@ import { DAY_MS, MINUTE_MS } from '@running-club/core';
 import { addRace, ok, raceFields } from '../../server/test/club';
 import { clock, network } from './fakes';
 import { launchAs, relaunch, withPhoneAndClub } from './support/app';
-import { editRace, expectOnServer, logRace, racesOf } from './support/races';
-import { eventually, findAll, see, seeNo, tap } from './support/screen';
+import {
+  editRace,
+  expectOnServer,
+  expectRow,
+  logRace,
+  racesOf,
+} from './support/races';
+import { eventually, see, seeNo, tap } from './support/screen';
 
 const world = withPhoneAndClub();
 
@@ -31,10 +37,10 @@ test('the later of an offline edit and a delete elsewhere wins, and a refused ed
   await network.setOnline(true);
   await see("Refused: The date can't be in the future.");
   await seeNo('Doomed');
-  await findAll('button', /^Revived,.*bib 2/);
+  await expectRow('Revived', '2');
   expect(await racesOf(runner)).toMatchObject([{ name: 'Revived', bib: '2' }]);
 
-  await tap(/^Too early,/);
+  await tap('Too early');
   await tap('Discard the change');
   await seeNo('Too early');
 });
@@ -73,6 +79,6 @@ test('a phone whose clock is a year ahead loses to an edit made a minute later, 
   await editRace('Harbour', { Bib: 'A2' });
   await editElsewhereLater('B2');
   await network.setOnline(true);
-  await findAll('button', /bib B2/);
+  await expectRow('Harbour', 'B2');
   expect(await racesOf(runner)).toMatchObject([{ bib: 'B2' }]);
 });

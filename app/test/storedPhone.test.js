@@ -12,7 +12,7 @@ import {
 import stored from './fixtures/phone-v1.json';
 import { launch, withPhoneAndClub } from './support/app';
 import { expectAlarms } from './support/notifications';
-import { expectOnServer } from './support/races';
+import { expectOnServer, expectRow } from './support/races';
 import {
   findAll,
   isShown,
@@ -51,13 +51,15 @@ async function restoreRunner() {
 }
 
 async function expectRaces() {
-  for (const row of [
-    /^Harbour Half, 20 Sep 2026, bib 007, Half in 1:54:08, .*PR$/,
-    /^Valley 10 Miler, 14 Jun 2026, bib F31, 16.1 km in 1:18:45, .*Not sent yet$/,
-    /^Too early, .*5K in 27:00, .*Refused: The date can't be in the future/,
-  ]) {
-    await findAll('button', row);
-  }
+  await expectRow('Harbour Half', '007', /20 Sep/, '1:54:08', '5:25/km');
+  await expectRow(
+    'Valley 10 Miler',
+    'F31',
+    /16.1 km/,
+    '1:18:45',
+    'Not sent yet',
+  );
+  await expectRow('Too early', '27:00', /The date can't be in the future/);
   expect(isShown('Park 5K')).toBe(false);
 }
 

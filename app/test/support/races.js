@@ -1,6 +1,6 @@
 /* eslint-env jest */
 import { ok } from '../../../server/test/club';
-import { eventually, fill, seeNo, tap } from './screen';
+import { eventually, fill, screen, seeNo, tap, within } from './screen';
 
 export async function submitRace(name, time) {
   await tap('Add race');
@@ -13,10 +13,15 @@ export async function logRace(name, time) {
   await seeNo('Race name');
 }
 
-const openRace = name => tap(new RegExp(`^${name},`));
+/** Waits until the row of this race prints each of `texts`. */
+export const expectRow = (name, ...texts) =>
+  eventually(() => {
+    const row = within(screen().queryByRole('button', { name }));
+    expect(texts.filter(text => !row.queryByText(text))).toEqual([]);
+  });
 
 export async function editRace(name, fields) {
-  await openRace(name);
+  await tap(name);
   await tap('Edit');
   await fill(fields);
   await tap('Save');
@@ -25,7 +30,7 @@ export async function editRace(name, fields) {
 }
 
 export async function deleteRace(name) {
-  await openRace(name);
+  await tap(name);
   await tap('Delete');
   await tap('Delete race');
   await seeNo(name);

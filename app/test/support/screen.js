@@ -7,6 +7,8 @@ const ui = () => require('@testing-library/react-native/pure');
 
 export const screen = () => ui().screen;
 
+export const within = element => ui().within(element);
+
 /** Waits until `check` stops throwing. */
 export const eventually = check => ui().waitFor(check, PATIENT);
 
