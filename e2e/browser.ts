@@ -14,15 +14,18 @@ export async function startWorld(chromiumArgs = []) {
     await server.close();
     expect(crashes).toEqual([]);
   });
-  async function open() {
-    const app = await openApp(browser, server.url);
-    app.page.on('pageerror', error => crashes.push(error.message));
-    return app;
-  }
+  const open = ({ prepare = _page => {}, ...screen } = {}) =>
+    openApp(browser, server.url, {
+      ...screen,
+      prepare(page) {
+        page.on('pageerror', error => crashes.push(error.message));
+        return prepare(page);
+      },
+    });
   return {
     server,
     open,
     foundClub: () => foundClub(server),
-    openAs: async person => (await open()).signIn(person),
+    openAs: async (person, options) => (await open(options)).signIn(person),
   };
 }
