@@ -33,8 +33,7 @@ body {
 }
 
 /* Fields draw their own focus border. */
-input[type='text'],
-input:not([type]),
+input:not([type='checkbox']),
 textarea {
   outline: none;
 }

@@ -5,11 +5,13 @@ import axe from 'axe-core';
 export const installAxe = page => page.addInitScript({ content: axe.source });
 
 export async function accessFaults(page) {
-  // A dialog that is still fading in has no contrast yet.
+  // A dialog or toast that is still fading in has no contrast yet.
   await page.waitForFunction(() =>
-    [...document.querySelectorAll('[data-testid^=modal]')].every(
-      part => getComputedStyle(part).opacity === '1',
-    ),
+    [
+      ...document.querySelectorAll(
+        '[data-testid^=modal], [data-testid=toastAnimatedContainer]:has([role=alert])',
+      ),
+    ].every(part => getComputedStyle(part).opacity === '1'),
   );
   const { violations } = await page.evaluate(() =>
     window.axe.run({ resultTypes: ['violations'] }),

@@ -10,6 +10,11 @@ export async function planning({ app, stop, club }) {
   await app.tap('Riverside Track', 'radio');
   await app.tap('Repeat every week', 'switch');
   await stop('SessionForm', 'session-form', 'Keeps going');
+  await app.tap('Ends on a date', 'radio');
+  await app.tap('Tue', 'checkbox');
+  await app.fill({ Notes: 'Bring water.' });
+  await app.tap('Save');
+  await stop('SessionForm', 'session-form-refused', /least one/);
   await app.tap('Cancel');
   await app.tap('Discard');
   await app.tap('Send an update');
@@ -37,6 +42,11 @@ export async function planning({ app, stop, club }) {
 
   await app.tab('Reports');
   await stop('Reports', 'reports', 'Site ranking');
+  await app.tap(/^From/);
+  await app.tap('Previous month');
+  await app.tap('Previous month');
+  await app.tap(/ 14 December/);
+  await stop('Reports', 'reports-long-range', 'Site ranking');
 }
 
 export async function checkingIn({ app, stop, club }) {

@@ -83,7 +83,7 @@ export async function racing({ app, stop, club }) {
   await addLongestRace(club.runner);
   await app.page.reload();
   await stop('Races', 'races-long-name', 'Wendlebury');
-  await app.tap(/^Wendlebury/);
+  await app.tap(/Wendlebury.*, PR/);
   await stop('RaceDetail', 'race-long-name', 'The time to beat');
   await app.tap('Share');
   await stop('ShareCard', 'share', 'A personal record!');

@@ -5,15 +5,16 @@ import { BarChart } from 'react-native-gifted-charts';
 
 import { palette } from '@/style/palette';
 import { fonts } from '@/style/typography';
-import { shortDay } from '@/utils/dates';
+import { fullDay, shortDay } from '@/utils/dates';
 
+import { Row } from './Stack';
 import { Text } from './Text';
 
 const AXIS_WIDTH = 40;
 const SECTIONS = 4;
-/** A longer range scrolls sideways instead of squeezing its labels. */
-const NARROWEST_WEEK = 46;
-const GAP = 10;
+/** The width that a week needs for its own date and figure. */
+const LABELLED_WEEK = 46;
+const GAP_SHARE = 0.2;
 
 const figure = (value: number) => () => (
   <Text variant="tinyStrong" maxScale={1}>
@@ -23,7 +24,12 @@ const figure = (value: number) => () => (
 
 export function AttendanceChart({ weeks }: Pick<Report, 'weeks'>) {
   const [width, setWidth] = useState(0);
-  const plotWidth = width - AXIS_WIDTH;
+  // A longer range trades the labels for an axis, so that it still fits.
+  const labelled = width / weeks.length >= LABELLED_WEEK;
+  const axisWidth = labelled ? 0 : AXIS_WIDTH;
+  const weekWidth = (width - axisWidth) / weeks.length;
+  const gap = weekWidth * GAP_SHARE;
+  const dates = weeks.map(week => week.weekStart);
   const most = Math.max(...weeks.map(week => week.attendance));
   // Whole steps, with room above the tallest bar for its figure.
   const step = Math.max(1, Math.ceil((most * 1.15) / SECTIONS));
@@ -40,37 +46,50 @@ export function AttendanceChart({ weeks }: Pick<Report, 'weeks'>) {
       onLayout={event => setWidth(event.nativeEvent.layout.width)}>
       {width > 0 && (
         <BarChart
-          data={weeks.map(({ weekStart, attendance }) => ({
+          data={weeks.map(({ attendance }) => ({
             value: attendance,
-            label: shortDay(weekStart),
-            topLabelComponent: figure(attendance),
+            topLabelComponent: labelled ? figure(attendance) : undefined,
           }))}
-          width={plotWidth}
+          width={width - axisWidth}
           height={160}
-          barWidth={
-            Math.max(NARROWEST_WEEK, (plotWidth - GAP) / weeks.length) - GAP
-          }
-          spacing={GAP}
-          initialSpacing={GAP}
+          barWidth={weekWidth - gap}
+          spacing={gap}
+          initialSpacing={gap / 2}
           endSpacing={0}
           maxValue={step * SECTIONS}
           noOfSections={SECTIONS}
-          yAxisLabelWidth={AXIS_WIDTH}
+          yAxisLabelWidth={axisWidth}
+          hideYAxisText={labelled}
+          hideRules={labelled}
           yAxisThickness={0}
           frontColor={palette.green}
           xAxisColor={palette.rule}
           rulesColor={palette.faint}
-          xAxisLabelTextStyle={styles.axis}
+          xAxisLabelsHeight={0}
           yAxisTextStyle={styles.axis}
           disablePress
-          showScrollIndicator
+          disableScroll
         />
       )}
+      <Row spread gap={0} style={{ marginLeft: axisWidth }}>
+        {(labelled ? dates : [dates[0]!, dates.at(-1)!]).map((day, index) => (
+          <Text
+            key={index}
+            variant="tiny"
+            tone="soft"
+            maxScale={1}
+            centered
+            style={labelled && styles.week}>
+            {labelled ? shortDay(day) : fullDay(day)}
+          </Text>
+        ))}
+      </Row>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chart: { minHeight: 200, overflow: 'hidden' },
+  chart: { minHeight: 190, overflow: 'hidden' },
+  week: { flex: 1 },
   axis: { fontFamily: fonts.regular, fontSize: 12, color: palette.secondary },
 });

@@ -12,6 +12,8 @@ interface Props extends Omit<TappableProps, 'children'> {
   look?: 'primary' | 'outline' | 'danger' | 'link';
   /** A wide, square-cornered button, as at the foot of a form. */
   block?: boolean;
+  /** Shares the spare width of its row, so that a wrapped row leaves no hole. */
+  grow?: boolean;
   icon?: Icon;
   busy?: boolean;
 }
@@ -20,6 +22,7 @@ export function Button({
   label,
   look = 'outline',
   block,
+  grow,
   icon: LeadingIcon,
   busy,
   disabled,
@@ -35,6 +38,7 @@ export function Button({
       style={[
         styles.button,
         block && styles.block,
+        grow && styles.grow,
         styles[look],
         disabled && look !== 'link' && styles.disabled,
         style,
@@ -47,7 +51,9 @@ export function Button({
           style={StyleSheet.absoluteFill}
         />
       )}
-      {LeadingIcon && !busy && <LeadingIcon size={18} color={palette.ink} />}
+      {LeadingIcon && (
+        <LeadingIcon size={18} color={busy ? 'transparent' : palette.ink} />
+      )}
       <Text
         variant={block ? 'label' : 'action'}
         tone={tone}
@@ -93,6 +99,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   block: { minHeight: 52, borderRadius: radius.button },
+  grow: { flexGrow: 1, paddingHorizontal: 12 },
   primary: { backgroundColor: palette.green, borderColor: palette.green },
   outline: { backgroundColor: palette.white, borderColor: palette.outline },
   danger: { backgroundColor: palette.white, borderColor: palette.redText },

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { palette } from '@/style/palette';
 import { radius, space, TARGET } from '@/style/shape';
@@ -20,24 +20,45 @@ interface Props<T> {
   many?: boolean;
   /** One sideways-scrolling line across the page, instead of wrapping. */
   scrolls?: boolean;
+  /** An even grid, for short labels such as weekdays. */
+  columns?: number;
 }
 
-export function Chips<T>({ options, isChosen, many, ...props }: Props<T>) {
+/** Rounded down, so that a full line never wraps. */
+const cellOf = (columns: number) => [
+  styles.cell,
+  { width: `${Math.floor(1000 / columns) / 10}%` as const },
+];
+
+export function Chips<T>({
+  options,
+  isChosen,
+  many,
+  columns,
+  ...props
+}: Props<T>) {
   const chips = (
     <Row
       role={many ? 'group' : 'radiogroup'}
       aria-label={props.label}
       wrap={!props.scrolls}
-      gap={6}>
+      gap={columns ? 0 : 5}>
       {options.map(({ label, value }) => (
-        <Tappable
+        <View
           key={String(value)}
-          role={many ? 'checkbox' : 'radio'}
-          aria-checked={isChosen(value)}
-          style={[styles.chip, isChosen(value) && styles.chosen]}
-          onPress={() => props.onPick(value)}>
-          <Text variant="action">{label}</Text>
-        </Tappable>
+          style={columns ? cellOf(columns) : styles.free}>
+          <Tappable
+            role={many ? 'checkbox' : 'radio'}
+            aria-checked={isChosen(value)}
+            style={[
+              styles.chip,
+              isChosen(value) && styles.chosen,
+              !!columns && styles.inCell,
+            ]}
+            onPress={() => props.onPick(value)}>
+            <Text variant="action">{label}</Text>
+          </Tappable>
+        </View>
       ))}
     </Row>
   );
@@ -59,11 +80,12 @@ export function SideScroll({ children }: React.PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
+  free: { maxWidth: 280, flexShrink: 1 },
+  cell: { padding: 2 },
   chip: {
     minWidth: TARGET,
-    maxWidth: 280,
     alignItems: 'center',
-    paddingHorizontal: 12,
+    paddingHorizontal: 10,
     paddingVertical: 4,
     borderWidth: 1,
     borderRadius: radius.pill,
@@ -72,11 +94,12 @@ const styles = StyleSheet.create({
   },
   // The heavier border tells the choice without colour.
   chosen: {
-    paddingHorizontal: 11,
+    paddingHorizontal: 9,
     borderWidth: 2,
     borderColor: palette.ink,
     backgroundColor: palette.green,
   },
+  inCell: { paddingHorizontal: 0 },
   bleed: { flexGrow: 0, marginHorizontal: -space.gutter },
   gutters: { paddingHorizontal: space.gutter },
 });

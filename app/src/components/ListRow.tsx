@@ -1,8 +1,9 @@
 import { Children, Fragment, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { ChevronRightIcon } from '@/assets/icons';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { palette } from '@/style/palette';
 import { space } from '@/style/shape';
 
@@ -15,11 +16,23 @@ interface Props {
   detail?: string;
   tone?: Tone;
   onPress?(): void;
-  /** Shown at the end of the row. */
+  busy?: boolean;
+  /** A result, shown at the end of the row, or under it where there is no room. */
+  figure?: ReactNode;
+  /** A control, shown at the end of the row. */
   children?: ReactNode;
 }
 
-export function ListRow({ title, detail, tone, onPress, children }: Props) {
+export function ListRow({
+  title,
+  detail,
+  tone,
+  onPress,
+  busy,
+  figure,
+  children,
+}: Props) {
+  const stacked = useIsCramped();
   const row = (
     <Row style={styles.row}>
       <Fill>
@@ -31,12 +44,23 @@ export function ListRow({ title, detail, tone, onPress, children }: Props) {
             {detail}
           </Text>
         )}
+        {stacked && figure}
       </Fill>
+      {!stacked && figure}
+      {busy && <ActivityIndicator aria-label="Working" color={palette.ink} />}
       {children}
-      {onPress && <ChevronRightIcon size={20} color={palette.secondary} />}
+      {onPress && !busy && (
+        <ChevronRightIcon size={20} color={palette.secondary} />
+      )}
     </Row>
   );
-  return onPress ? <Tappable onPress={onPress}>{row}</Tappable> : row;
+  return onPress ? (
+    <Tappable aria-busy={busy} onPress={onPress}>
+      {row}
+    </Tappable>
+  ) : (
+    row
+  );
 }
 
 /** A white card with a rule between its children. */

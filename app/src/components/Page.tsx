@@ -9,6 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ArrowLeftIcon } from '@/assets/icons';
+import { useIsNarrow } from '@/hooks/useIsCramped';
 import { usePageBottom } from '@/hooks/usePageBottom';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { palette } from '@/style/palette';
@@ -49,9 +50,10 @@ export function Page({ ground = 'green', offlineNote, children }: PageProps) {
 
 /** The large title of a tab, with its actions. */
 export function TabHeader(props: { title: string; children?: ReactNode }) {
+  const narrow = useIsNarrow();
   return (
     <Row wrap spread style={styles.tabHeader}>
-      <Heading variant="title">{props.title}</Heading>
+      <Heading variant={narrow ? 'figure' : 'title'}>{props.title}</Heading>
       <Row wrap style={styles.actions}>
         {props.children}
       </Row>

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { SearchIcon, XIcon } from '@/assets/icons';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { palette } from '@/style/palette';
 
 import { IconButton } from './Button';
@@ -14,10 +15,11 @@ interface Props {
 }
 
 export function SearchBox({ label, value, onChange }: Props) {
+  const cramped = useIsCramped();
   return (
     <Input
       label={label}
-      placeholder={label}
+      placeholder={cramped ? 'Search' : label}
       value={value}
       returnKeyType="search"
       maxLength={80}

@@ -34,7 +34,8 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={maxScale}
       style={[
-        styles.text,
+        // Names keep their own spacing: tabular figures widen brackets too.
+        variant !== 'strong' && styles.tabular,
         { ...fontOf(variant, maxScale), color: TONES[tone] },
         centered && styles.centered,
         style,
@@ -49,6 +50,6 @@ export function Heading(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  text: { fontVariant: ['tabular-nums'] },
+  tabular: { fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
 });

@@ -7,7 +7,7 @@ import { shadow, space } from '@/style/shape';
 
 import { Button } from './Button';
 import { Page, PageScroll } from './Page';
-import { Column } from './Stack';
+import { Card, Column } from './Stack';
 import { Heading, Text } from './Text';
 
 interface Props {
@@ -38,15 +38,16 @@ export function Welcome({ title, caption, form, action, ...parts }: Props) {
             </Text>
           </Column>
         </View>
-        {parts.children}
-        <Button
-          block
-          look="primary"
-          label={action}
-          busy={form.busy}
-          style={styles.action}
-          onPress={form.submit}
-        />
+        <Card gap={space.gap}>
+          {parts.children}
+          <Button
+            block
+            look="primary"
+            label={action}
+            busy={form.busy}
+            onPress={form.submit}
+          />
+        </Card>
         <Column gap={0}>{parts.links}</Column>
       </PageScroll>
     </Page>
@@ -64,5 +65,4 @@ const styles = StyleSheet.create({
   },
   band: { padding: 12, backgroundColor: palette.green },
   face: { paddingHorizontal: space.gap, paddingVertical: 28 },
-  action: { marginTop: space.tight, borderColor: palette.greenText },
 });

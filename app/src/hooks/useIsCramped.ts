@@ -7,3 +7,6 @@ export function useIsCramped(neededWidth = 300): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / (fontScale * BROWSER_TEXT_SCALE) < neededWidth;
 }
+
+/** True on the smallest phones too. */
+export const useIsNarrow = () => useIsCramped(350);

@@ -32,7 +32,7 @@ export function CalendarFeed() {
   const [link, setLink] = useState<string>();
   const active = feed.data?.active;
 
-  const change = useAction(async (turnOn: boolean) => {
+  async function change(turnOn: boolean) {
     const agreed =
       !active ||
       (await confirmLoss({
@@ -44,7 +44,9 @@ export function CalendarFeed() {
       const path = await setCalendarFeed(turnOn);
       setLink(path && address + path);
     }
-  });
+  }
+  const making = useAction(() => change(true));
+  const revoking = useAction(() => change(false));
 
   return (
     <SubPage title="My calendar">
@@ -86,17 +88,18 @@ export function CalendarFeed() {
             block
             look={active ? 'outline' : 'primary'}
             label={active ? 'Replace the link' : 'Make my link'}
-            disabled={!online}
-            busy={change.busy && !active}
-            onPress={() => change.run(true)}
+            disabled={!online || revoking.busy}
+            busy={making.busy}
+            onPress={() => making.run()}
           />
           {active && (
             <Button
               block
               look="danger"
               label="Turn off the link"
-              disabled={!online}
-              onPress={() => change.run(false)}
+              disabled={!online || making.busy}
+              busy={revoking.busy}
+              onPress={() => revoking.run()}
             />
           )}
         </Card>

@@ -39,11 +39,17 @@ function JoinCode({ name, joinCode }: Club) {
       </Text>
       <Row wrap>
         <Button
+          grow
           icon={ShareIcon}
           label="Invite runners"
           onPress={() => share(invitation)}
         />
-        <Button label="Change code" onPress={() => changing.run()} />
+        <Button
+          grow
+          label="Change code"
+          busy={changing.busy}
+          onPress={() => changing.run()}
+        />
       </Row>
     </Card>
   );

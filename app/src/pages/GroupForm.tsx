@@ -42,6 +42,7 @@ export function GroupForm({ route }: PageProps<'GroupForm'>) {
           block
           look="danger"
           label="Delete group"
+          busy={removing.busy}
           onPress={() => removing.run(group)}
         />
       )}

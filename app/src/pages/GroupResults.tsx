@@ -1,7 +1,5 @@
 import {
   countOf,
-  formatPace,
-  formatTime,
   STANDARD_DISTANCES,
   type GroupRace,
   type GroupResult,
@@ -15,10 +13,12 @@ import { Chips } from '@/components/Chips';
 import { ListRow } from '@/components/ListRow';
 import { BackHeader, Page, SubPage } from '@/components/Page';
 import { CardList } from '@/components/PageList';
+import { TimeAndPace } from '@/components/races/TimeAndPace';
 import { SearchBox } from '@/components/SearchBox';
 import { Column, Fill, Row } from '@/components/Stack';
 import { Empty, LoadState } from '@/components/States';
 import { Heading, Text } from '@/components/Text';
+import { useIsNarrow } from '@/hooks/useIsCramped';
 import { useRemote } from '@/hooks/useRemote';
 import { useMember } from '@/stores/account';
 import { groupRaces, groupResults } from '@/stores/races';
@@ -35,7 +35,15 @@ const NO_TIMES = (
   />
 );
 
-function ResultRow({ result, own }: { result: GroupResult; own: boolean }) {
+interface ResultProps {
+  result: GroupResult;
+  own: boolean;
+  /** False where the list's heading names the race already. */
+  namesRace: boolean;
+}
+
+function ResultRow({ result, own, namesRace }: ResultProps) {
+  const joiner = useIsNarrow() ? '\n' : ' · ';
   return (
     <Row>
       <Text variant="label" centered style={styles.rank}>
@@ -44,14 +52,11 @@ function ResultRow({ result, own }: { result: GroupResult; own: boolean }) {
       <Fill>
         <ListRow
           title={own ? `${result.displayName} (you)` : result.displayName}
-          detail={`${result.name} · ${fullDay(result.date)}`}>
-          <Column gap={0} style={styles.figures}>
-            <Text variant="heading">{formatTime(result.officialTimeSec)}</Text>
-            <Text variant="tiny" tone="soft">
-              {formatPace(result)}
-            </Text>
-          </Column>
-        </ListRow>
+          detail={
+            namesRace ? result.name + joiner + fullDay(result.date) : undefined
+          }
+          figure={<TimeAndPace of={result} />}
+        />
       </Fill>
     </Row>
   );
@@ -71,7 +76,11 @@ function Ranking({
       items={results.data ?? []}
       keyOf={(_, index) => String(index)}
       renderItem={result => (
-        <ResultRow result={result} own={result.userId === id} />
+        <ResultRow
+          result={result}
+          own={result.userId === id}
+          namesRace={!query.name}
+        />
       )}
       isHighlighted={result => result.userId === id}
       onRefresh={results.refresh}
@@ -79,9 +88,12 @@ function Ranking({
         <>
           {chips}
           {query.date && (
-            <Heading>
-              {query.name} · {fullDay(query.date)} · {query.distance}
-            </Heading>
+            <Column gap={2}>
+              <Heading>{query.name}</Heading>
+              <Text>
+                {fullDay(query.date)} · {query.distance}
+              </Text>
+            </Column>
           )}
           <LoadState of={results} />
         </>
@@ -120,7 +132,14 @@ function RacePicker(props: {
           <LoadState of={races} />
         </>
       }
-      footer={found?.length === 0 && NO_TIMES}
+      footer={
+        found?.length === 0 &&
+        (search ? (
+          <Empty title="No race matches" hint="Try part of its name." />
+        ) : (
+          NO_TIMES
+        ))
+      }
     />
   );
 }
@@ -181,5 +200,4 @@ export function GroupResults({ navigation }: PageProps<'GroupResults'>) {
 
 const styles = StyleSheet.create({
   rank: { minWidth: 28 },
-  figures: { alignItems: 'flex-end' },
 });

@@ -80,12 +80,14 @@ export function Manage() {
             <FirstSteps />
             <Row wrap>
               <Button
+                grow
                 icon={MegaphoneIcon}
                 label="Send an update"
                 onPress={() => navigate('UpdateForm')}
               />
               {isAdmin(member) && (
                 <Button
+                  grow
                   icon={UsersIcon}
                   label="Club settings"
                   onPress={() => navigate('ClubAdmin')}

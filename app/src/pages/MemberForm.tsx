@@ -84,6 +84,7 @@ export function MemberForm({ route }: PageProps<'MemberForm'>) {
         block
         look="danger"
         label="Remove from the club"
+        busy={removing.busy}
         onPress={() => removing.run()}
       />
     </FormSheet>

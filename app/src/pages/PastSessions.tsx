@@ -37,14 +37,15 @@ export function PastSessions({ navigation }: PageProps<'PastSessions'>) {
             detail={`${fullDay(session.date)} · ${session.siteName}`}
             onPress={() =>
               navigation.navigate('SessionDetail', { sessionId: session.id })
-            }>
-            <Text
-              variant="action"
-              maxScale={1.4}
-              tone={attended(session) ? 'green' : 'soft'}>
-              {outcomeOf(session)}
-            </Text>
-          </ListRow>
+            }
+            figure={
+              <Text
+                variant="action"
+                tone={attended(session) ? 'green' : 'soft'}>
+                {outcomeOf(session)}
+              </Text>
+            }
+          />
         )}
         onRefresh={past.refresh}
         header={

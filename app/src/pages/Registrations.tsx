@@ -76,6 +76,7 @@ function SessionControls({ session }: { session: Session }) {
       <Row wrap gap={6}>
         {session.status !== 'cancelled' && (
           <Button
+            grow
             label="Add walk-in"
             disabled={disabled}
             onPress={() => navigate('AddWalkIn', params)}
@@ -83,6 +84,7 @@ function SessionControls({ session }: { session: Session }) {
         )}
         {upcoming && (
           <Button
+            grow
             label="Edit"
             disabled={disabled}
             onPress={() => navigate('SessionForm', { session })}
@@ -90,9 +92,11 @@ function SessionControls({ session }: { session: Session }) {
         )}
         {session.status === 'scheduled' && (
           <Button
+            grow
             look="danger"
             label="Cancel session"
             disabled={disabled}
+            busy={cancelling.busy}
             onPress={() => cancelling.run()}
           />
         )}

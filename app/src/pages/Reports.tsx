@@ -31,12 +31,16 @@ function Figures({ attendance, conversionRate, weeks, sites }: Report) {
   return (
     <>
       <RowCard>
-        <ListRow title="Attendance" detail="Present and walk-ins">
-          <Figure>{attendance}</Figure>
-        </ListRow>
-        <ListRow title="Conversion" detail="Sign-ups who came">
-          <Figure>{percent(conversionRate)}</Figure>
-        </ListRow>
+        <ListRow
+          title="Attendance"
+          detail="Present and walk-ins"
+          figure={<Figure>{attendance}</Figure>}
+        />
+        <ListRow
+          title="Conversion"
+          detail="Sign-ups who came"
+          figure={<Figure>{percent(conversionRate)}</Figure>}
+        />
       </RowCard>
       <Heading>Attendance by week</Heading>
       <Card>
@@ -48,9 +52,9 @@ function Figures({ attendance, conversionRate, weeks, sites }: Report) {
           <ListRow
             key={site.siteId}
             title={`${site.rank}. ${site.name}`}
-            detail={`Conversion ${percent(site.conversionRate)}`}>
-            <Figure>{site.attendance}</Figure>
-          </ListRow>
+            detail={`Conversion ${percent(site.conversionRate)}`}
+            figure={<Figure>{site.attendance}</Figure>}
+          />
         ))}
       </RowCard>
       <Heading>Expected next week</Heading>
@@ -63,9 +67,9 @@ function Figures({ attendance, conversionRate, weeks, sites }: Report) {
               projection === null
                 ? 'Not enough data'
                 : countOf(sessionsNextWeek, 'session')
-            }>
-            <Figure>{projection ?? '—'}</Figure>
-          </ListRow>
+            }
+            figure={<Figure>{projection ?? '—'}</Figure>}
+          />
         ))}
       </RowCard>
     </>

@@ -14,6 +14,7 @@ import { FieldPair } from '@/components/form/Field';
 import { FormSheet } from '@/components/form/FormSheet';
 import { SwitchField } from '@/components/form/SwitchField';
 import { keyboards, TextField } from '@/components/form/TextField';
+import { useIsNarrow } from '@/hooks/useIsCramped';
 import { useManagedSites } from '@/hooks/useManagedSites';
 import { useNewId } from '@/hooks/useNewId';
 import { useClubTime } from '@/hooks/useNow';
@@ -66,6 +67,7 @@ export function SessionForm({ route }: PageProps<'SessionForm'>) {
   const { session } = route.params;
   const sites = useManagedSites();
   const { today, zoneNote } = useClubTime();
+  const narrow = useIsNarrow();
   const newId = useNewId();
   const onlySiteId = sites.length === 1 ? sites[0]?.id : undefined;
 
@@ -151,6 +153,7 @@ export function SessionForm({ route }: PageProps<'SessionForm'>) {
             name="weekdays"
             label="On"
             options={DAYS}
+            columns={narrow ? 4 : DAYS.length}
           />
           <ChoiceField
             control={control}

@@ -4,6 +4,8 @@ import type { LoggedRace } from '@/stores/raceView';
 
 import { fullDay, lengthOfDays } from './dates';
 
+const NO_BREAK = '\u00a0';
+
 /** "50 seconds", "2 min 5 s", "1 h 3 min". */
 export function marginInWords(seconds: number): string {
   if (seconds < 60) {
@@ -16,8 +18,8 @@ export function marginInWords(seconds: number): string {
   };
   return Object.entries(parts)
     .filter(([, amount]) => amount > 0)
-    .map(([unit, amount]) => `${amount} ${unit}`)
-    .join(' ');
+    .map(([unit, amount]) => `${amount}${NO_BREAK}${unit}`)
+    .join(NO_BREAK);
 }
 
 const gap = (a: LoggedRace, b: LoggedRace) =>

@@ -12,7 +12,7 @@ export async function askScope(session: Session, verb: 'Change' | 'Cancel') {
   }
   return ask<Scope>({
     title: `${verb} which sessions?`,
-    message: `${session.title} repeats every week.`,
+    message: `${session.title} is part of a weekly series.`,
     answers: [
       { label: 'This session', value: 'this' },
       { label: 'This and following', value: 'following' },

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
 
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { monthOf, phoneToday } from '@/utils/dates';
 
 import { Button } from '../Button';
@@ -44,12 +45,14 @@ export function DatePicker({ title, value, min, max, ...on }: Props) {
   const [month, setMonth] = useState(monthOf(value || min || phoneToday()));
   const [step, setStep] = useState<'year' | 'month' | 'day'>('day');
   const year = month.slice(0, 4);
+  const columns = useIsCramped() ? 3 : 4;
 
   return (
     <Popup title={step === 'month' ? year : title} onDismiss={on.onDismiss}>
       {step === 'year' && (
         <Chips
           label="Year"
+          columns={columns}
           options={yearsWithin({ min, max })}
           isChosen={option => option === year}
           onPick={picked => {
@@ -61,6 +64,7 @@ export function DatePicker({ title, value, min, max, ...on }: Props) {
       {step === 'month' && (
         <Chips
           label="Month"
+          columns={columns}
           options={MONTHS}
           isChosen={option => month.endsWith(option)}
           onPick={picked => {

@@ -8,6 +8,7 @@ interface Props<Values extends FieldValues, Output> extends Bound<
   Output
 > {
   options: readonly Option<unknown>[];
+  columns?: number;
 }
 
 /** One choice, or several when the form holds an array. */
@@ -17,6 +18,7 @@ export function ChoiceField<Values extends FieldValues, Output>({
   label,
   hint,
   options,
+  columns,
 }: Props<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
   const many = Array.isArray(field.value);
@@ -29,10 +31,15 @@ export function ChoiceField<Values extends FieldValues, Output>({
   }
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field
+      label={label}
+      hint={hint}
+      error={fieldState.error?.message}
+      focusRef={field.ref}>
       <Chips
         label={label}
         options={options}
+        columns={columns}
         many={many}
         isChosen={value => chosen.includes(value)}
         onPick={value => field.onChange(many ? toggled(value) : value)}

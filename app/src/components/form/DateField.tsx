@@ -3,6 +3,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { CalendarDaysIcon } from '@/assets/icons';
+import { useIsCramped, useIsNarrow } from '@/hooks/useIsCramped';
 import { palette } from '@/style/palette';
 import { fullDay } from '@/utils/dates';
 
@@ -10,13 +11,9 @@ import { DatePicker, type DayLimits } from '../calendar/DatePicker';
 import { Fill } from '../Stack';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
-import { Field, inputStyles, type Bound } from './Field';
+import { Field, inputStyles, type Bound, type FieldProps } from './Field';
 
-interface InputProps extends DayLimits {
-  label: string;
-  hint?: string;
-  error?: string;
-  flex?: number;
+interface InputProps extends DayLimits, Omit<FieldProps, 'children'> {
   /** `YYYY-MM-DD`, or empty. */
   value: string;
   onChange(day: string): void;
@@ -24,6 +21,10 @@ interface InputProps extends DayLimits {
 
 export function DateInput({ value, onChange, min, max, ...field }: InputProps) {
   const [picking, setPicking] = useState(false);
+  const narrow = useIsNarrow();
+  const stacked = useIsCramped();
+  // Half of a small phone's width holds the date or the icon, not both.
+  const roomForIcon = !narrow || stacked || field.flex !== 1;
   const shown = value ? fullDay(value) : 'Choose';
   return (
     <Field {...field}>
@@ -37,7 +38,7 @@ export function DateInput({ value, onChange, min, max, ...field }: InputProps) {
         <Fill>
           <Text>{shown}</Text>
         </Fill>
-        <CalendarDaysIcon size={18} color={palette.ink} />
+        {roomForIcon && <CalendarDaysIcon size={18} color={palette.ink} />}
       </Tappable>
       {picking && (
         <DatePicker
@@ -65,6 +66,7 @@ export function DateField<Values extends FieldValues, Output>({
   return (
     <DateInput
       {...rest}
+      focusRef={field.ref}
       value={field.value}
       error={fieldState.error?.message}
       onChange={field.onChange}

@@ -1,5 +1,11 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import {
+  useContext,
+  useImperativeHandle,
+  useRef,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 
 import { useIsCramped } from '@/hooks/useIsCramped';
@@ -8,6 +14,7 @@ import { radius } from '@/style/shape';
 
 import { Column } from '../Stack';
 import { Text } from '../Text';
+import { RevealContext } from './FormScroll';
 
 /** Ties an input to one value of a form. */
 export interface Bound<Values extends FieldValues, Output> {
@@ -17,19 +24,41 @@ export interface Bound<Values extends FieldValues, Output> {
   hint?: string;
 }
 
-interface Props {
+export interface FieldProps {
   label: string;
   hint?: string;
   error?: string;
   /** Its share of a `FieldPair`. */
   flex?: number;
+  /** For a field with no text input to focus: a refused form scrolls to it. */
+  focusRef?: Ref<{ focus(): void }>;
   children: ReactNode;
 }
 
-export function Field({ label, hint, error, flex, children }: Props) {
+export function Field({
+  label,
+  hint,
+  error,
+  flex,
+  focusRef,
+  children,
+}: FieldProps) {
   const share = useIsCramped() ? undefined : flex;
+  const view = useRef<View>(null);
+  const reveal = useContext(RevealContext);
+  useImperativeHandle(
+    focusRef,
+    () => ({
+      focus: () => view.current && reveal(view.current),
+    }),
+    [reveal],
+  );
+
   return (
-    <Column gap={6} style={{ flex: share }}>
+    <View
+      ref={view}
+      collapsable={false}
+      style={[styles.field, { flex: share }]}>
       <Text variant="label">{label}</Text>
       {children}
       {!!error && (
@@ -42,7 +71,7 @@ export function Field({ label, hint, error, flex, children }: Props) {
           {hint}
         </Text>
       )}
-    </Column>
+    </View>
   );
 }
 
@@ -56,6 +85,7 @@ export function FieldPair({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
+  field: { gap: 6 },
   pair: { flexDirection: 'row' },
 });
 

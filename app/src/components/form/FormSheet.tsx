@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -12,6 +12,7 @@ import { Button } from '../Button';
 import { Page } from '../Page';
 import { Row } from '../Stack';
 import { Heading } from '../Text';
+import { FormScroll } from './FormScroll';
 
 interface Props {
   title: string;
@@ -46,11 +47,7 @@ export function FormSheet({
       <Heading centered style={styles.title}>
         {title}
       </Heading>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.fields}>
-        {children}
-      </ScrollView>
+      <FormScroll>{children}</FormScroll>
       <Row gap={space.gap} style={[styles.buttons, { paddingBottom }]}>
         <Button
           block
@@ -79,7 +76,10 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: palette.ink,
   },
-  fields: { gap: space.gap, padding: space.gutter, paddingTop: space.gap },
-  buttons: { paddingHorizontal: space.gutter, paddingTop: 12 },
+  buttons: {
+    alignItems: 'stretch',
+    paddingHorizontal: space.gutter,
+    paddingTop: 12,
+  },
   button: { flex: 1, paddingHorizontal: space.tight },
 });

@@ -2,6 +2,7 @@ import { distanceLabel, formatTime } from '@running-club/core';
 import { StyleSheet, View } from 'react-native';
 
 import { CheckIcon } from '@/assets/icons';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { tickLines } from '@/stores/raceFiles';
 import { palette } from '@/style/palette';
 import { radius, space } from '@/style/shape';
@@ -9,13 +10,14 @@ import { fullDay } from '@/utils/dates';
 import type { ImportLine } from '@/utils/importLines';
 
 import { Button } from '../Button';
-import { Fill, Row } from '../Stack';
+import { Column, Fill } from '../Stack';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 
 export function ImportLineRow(props: { line: ImportLine; onCorrect(): void }) {
   const { line, name, date, distanceKm, officialTimeSec, bib } = props.line;
   const { race, ticked, warning, problem } = props.line;
+  const stacked = useIsCramped();
   const facts = [
     date && fullDay(date),
     distanceKm && distanceLabel(distanceKm),
@@ -23,7 +25,7 @@ export function ImportLineRow(props: { line: ImportLine; onCorrect(): void }) {
     bib && `bib ${bib}`,
   ];
   return (
-    <Row style={styles.row}>
+    <Column style={[styles.row, !stacked && styles.across]}>
       <Tappable
         role="checkbox"
         aria-checked={ticked}
@@ -55,13 +57,20 @@ export function ImportLineRow(props: { line: ImportLine; onCorrect(): void }) {
         style={styles.edit}
         onPress={props.onCorrect}
       />
-    </Row>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.tight },
-  tick: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  across: { flexDirection: 'row', alignItems: 'center' },
+  tick: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
   box: {
     width: 24,
     height: 24,

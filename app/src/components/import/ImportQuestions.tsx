@@ -38,6 +38,7 @@ export function ImportQuestions({ draft }: { draft: ImportDraft }) {
       answers: ['None', ...headers].map((label, index) => ({
         label,
         value: index - 1,
+        look: index - 1 === columns[field] ? ('primary' as const) : undefined,
       })),
     });
     if (column !== undefined) {

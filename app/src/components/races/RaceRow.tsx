@@ -3,17 +3,21 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CloudUploadIcon, TriangleAlertIcon } from '@/assets/icons';
-import { useIsCramped } from '@/hooks/useIsCramped';
+import { useIsNarrow } from '@/hooks/useIsCramped';
 import type { LoggedRace } from '@/stores/raceView';
 import { palette } from '@/style/palette';
 import { space } from '@/style/shape';
-import { fullDay, shortDay } from '@/utils/dates';
+import { shortDay } from '@/utils/dates';
 
-import { Column, Fill, Row } from '../Stack';
+import { Fill, Row } from '../Stack';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { BibThumb } from './BibThumb';
 import { PrStamp } from './PrStamp';
+import { TimeAndPace } from './TimeAndPace';
+
+/** A longer name takes the row's whole width, above the result. */
+const LONG_NAME = 32;
 
 interface Props {
   race: LoggedRace;
@@ -30,30 +34,25 @@ export const RaceRow = memo(function RaceRowContent({
   isPr,
   onOpen,
 }: Props) {
-  const cramped = useIsCramped();
-  const time = formatTime(race.officialTimeSec);
-  const pace = formatPace(race);
+  const resultBelow = useIsNarrow() || race.name.length > LONG_NAME;
   const status = sendStatus(race);
   const StatusIcon = race.refusal ? TriangleAlertIcon : CloudUploadIcon;
+  // The printed words in their printed order, so that voice control finds the row.
   const spoken = [
+    race.bib && `Bib ${race.bib}`,
     race.name,
-    fullDay(race.date),
-    race.bib && `bib ${race.bib}`,
-    `${race.distanceLabel} in ${time}`,
-    pace,
+    shortDay(race.date),
+    race.distanceLabel,
     isPr && 'PR',
+    formatTime(race.officialTimeSec),
+    formatPace(race),
     status,
   ];
 
   const result = (
-    <Row wrap={cramped}>
+    <Row>
       {isPr && <PrStamp />}
-      <Column gap={0} style={!cramped && styles.figures}>
-        <Text variant="heading">{time}</Text>
-        <Text variant="tiny" tone="soft">
-          {pace}
-        </Text>
-      </Column>
+      <TimeAndPace of={race} />
     </Row>
   );
   return (
@@ -64,15 +63,15 @@ export const RaceRow = memo(function RaceRowContent({
       <Row gap={10}>
         <BibThumb bib={race.bib} />
         <Fill gap={0}>
-          <Text variant="strong" numberOfLines={2}>
-            {race.name}
-          </Text>
-          <Text variant="caption" tone="soft">
-            {shortDay(race.date)} · {race.distanceLabel}
-          </Text>
-          {cramped && result}
+          <Text variant="strong">{race.name}</Text>
+          <Row wrap gap={0}>
+            <Text variant="caption" tone="soft" style={styles.caption}>
+              {shortDay(race.date)} · {race.distanceLabel}
+            </Text>
+            {resultBelow && result}
+          </Row>
         </Fill>
-        {!cramped && result}
+        {!resultBelow && result}
       </Row>
       {!!status && (
         <Row gap={6} style={styles.status}>
@@ -94,6 +93,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: palette.faint,
   },
-  figures: { alignItems: 'flex-end' },
+  caption: { flexGrow: 1, flexShrink: 1, paddingRight: 4 },
   status: { marginLeft: 54 + space.tight },
 });

@@ -2,7 +2,7 @@ import type { Session } from '@running-club/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useIsCramped } from '@/hooks/useIsCramped';
+import { useIsCramped, useIsNarrow } from '@/hooks/useIsCramped';
 import { space } from '@/style/shape';
 
 import { Column, Fill } from '../Stack';
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function SessionSummary({ session, status, onPress, children }: Props) {
-  const narrow = useIsCramped(350);
+  const narrow = useIsNarrow();
   const stacked = useIsCramped();
   const { startTime, durationMin, siteName } = session;
   return (
