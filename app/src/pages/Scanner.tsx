@@ -1,110 +1,23 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-
-import { VerdictCard } from '@/components/attendance/VerdictCard';
+import { CodeScanner } from '@/components/attendance/CodeScanner';
 import { Button } from '@/components/Button';
 import { SubPage } from '@/components/Page';
-import { Empty, Spinner } from '@/components/States';
 import { Text } from '@/components/Text';
-import { QrCamera, useCameraAccess } from '@/device/camera';
-import { useScanning } from '@/hooks/useScanning';
-import { useOnline } from '@/stores/connection';
-import { useLifecycle } from '@/stores/lifecycle';
-import { palette } from '@/style/palette';
-import { radius } from '@/style/shape';
+import { useSession } from '@/hooks/useSession';
 import type { PageProps } from '@/type/routes';
-
-function Viewfinder(props: { sessionId: string; onError(): void }) {
-  const { verdict, busy, onCode, send } = useScanning(props.sessionId);
-  const focused = useIsFocused();
-  const inFront = useLifecycle(state => state.inFront);
-  return (
-    <>
-      <View style={styles.frame}>
-        <QrCamera
-          active={focused && inFront}
-          style={StyleSheet.absoluteFill}
-          onCode={onCode}
-          onError={props.onError}
-        />
-      </View>
-      <View style={styles.result}>
-        {verdict && <VerdictCard verdict={verdict} onSend={send} />}
-        {busy && <Spinner />}
-        {!verdict && !busy && (
-          <Text centered>Point the camera at a runner's code.</Text>
-        )}
-      </View>
-    </>
-  );
-}
+import { whenOf } from '@/utils/sessionWords';
 
 export function Scanner({ route, navigation }: PageProps<'Scanner'>) {
-  const { access, openSettings } = useCameraAccess();
-  const [failed, setFailed] = useState(false);
-  const online = useOnline();
-
-  function content() {
-    if (!online) {
-      return (
-        <Empty
-          title="Scanning needs a connection"
-          hint="It starts again as soon as you're online."
-        />
-      );
-    }
-    if (access === 'denied') {
-      return (
-        <Empty
-          title="The camera is turned off for this app"
-          hint="It's used only to read runners' codes. Allow it in your settings, or mark runners by hand.">
-          {openSettings && (
-            <Button
-              look="primary"
-              label="Open settings"
-              onPress={openSettings}
-            />
-          )}
-        </Empty>
-      );
-    }
-    if (access === 'unavailable' || failed) {
-      return (
-        <Empty
-          title="The camera isn't available"
-          hint="You can still mark runners by hand.">
-          {failed && (
-            <Button label="Try again" onPress={() => setFailed(false)} />
-          )}
-        </Empty>
-      );
-    }
-    return access === 'checking' ? (
-      <Spinner />
-    ) : (
-      <Viewfinder
-        sessionId={route.params.sessionId}
-        onError={() => setFailed(true)}
-      />
-    );
-  }
-
+  const { sessionId } = route.params;
+  const session = useSession(sessionId).data;
   return (
     <SubPage title="Scan" ground="white">
-      {content()}
+      {session && (
+        <Text variant="small" tone="soft" centered>
+          {session.title} · {whenOf(session)}
+        </Text>
+      )}
+      <CodeScanner sessionId={sessionId} />
       <Button block label="Mark by hand" onPress={navigation.goBack} />
     </SubPage>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: {
-    flexGrow: 1,
-    minHeight: 200,
-    overflow: 'hidden',
-    borderRadius: radius.card,
-    backgroundColor: palette.ink,
-  },
-  result: { minHeight: 110, justifyContent: 'center' },
-});
