@@ -1,4 +1,5 @@
 import type { Preferences } from '@running-club/core';
+import { useState } from 'react';
 
 import { useAction } from '@/hooks/useAction';
 import { setPreferences, useMember } from '@/stores/account';
@@ -15,10 +16,23 @@ import { ListRow, RowCard } from './ListRow';
 export function NotificationSettings() {
   const { preferences } = useMember();
   const permission = useNotificationPermission(state => state.permission);
-  const saving = useAction((change: Partial<Preferences>) =>
-    setPreferences({ ...preferences, ...change }),
-  );
+  const [asked, setAsked] = useState<Partial<Preferences>>({});
+  const saving = useAction((change: Partial<Preferences>) => {
+    setAsked(change);
+    return setPreferences({ ...preferences, ...change });
+  });
   const disabled = !useOnline() || saving.busy;
+
+  /** A switch moves at once, and moves back if the save fails. */
+  function switchFor(name: keyof Preferences) {
+    const pending = saving.busy ? asked[name] : undefined;
+    return {
+      value: pending ?? preferences[name],
+      busy: pending !== undefined,
+      disabled,
+      onChange: (value: boolean) => saving.run({ [name]: value }),
+    };
+  }
 
   return (
     <RowCard>
@@ -40,16 +54,12 @@ export function NotificationSettings() {
       <SwitchRow
         label="Session reminders"
         hint="A day and an hour before"
-        value={preferences.reminders}
-        disabled={disabled}
-        onChange={reminders => saving.run({ reminders })}
+        {...switchFor('reminders')}
       />
       <SwitchRow
         label="Club updates"
         hint="Cancellations always notify"
-        value={preferences.updates}
-        disabled={disabled}
-        onChange={updates => saving.run({ updates })}
+        {...switchFor('updates')}
       />
     </RowCard>
   );

@@ -12,7 +12,7 @@ export function QuestionDialog() {
   }
   const { title, message, answers, dismiss = 'Cancel', choose } = question;
   return (
-    <Popup title={title} onDismiss={() => choose()}>
+    <Popup title={title} dismiss={dismiss} onDismiss={() => choose()}>
       {!!message && (
         <Text selectable centered>
           {message}
@@ -27,7 +27,6 @@ export function QuestionDialog() {
           onPress={() => choose(index)}
         />
       ))}
-      <Button block label={dismiss} onPress={() => choose()} />
     </Popup>
   );
 }

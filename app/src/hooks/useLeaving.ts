@@ -35,9 +35,12 @@ async function askThenDelete() {
   }
 }
 
-/** The two ways out of an account, each with its question. */
+/** Props for the two ways out of an account, each with its question. */
 export function useLeaving() {
   const leave = useAction(askThenSignOut);
   const erase = useAction(askThenDelete);
-  return { signOut: () => leave.run(), requestDeletion: () => erase.run() };
+  return {
+    signOut: { onPress: () => leave.run(), busy: leave.busy },
+    requestDeletion: { onPress: () => erase.run(), busy: erase.busy },
+  };
 }

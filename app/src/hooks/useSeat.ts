@@ -1,13 +1,14 @@
 import { closedReason, holdsSeat, type Session } from '@running-club/core';
 
-import { ApiError } from '@/api/errors';
+import { ApiError, isRefusal } from '@/api/errors';
 import { useOnline } from '@/stores/connection';
 import { askToNotify } from '@/stores/notifications';
 import { confirmLoss } from '@/stores/question';
 import { giveUpSeat, joinLine, leaveLine, takeSeat } from '@/stores/seats';
+import { refreshSchedule } from '@/stores/sessions';
 import { tell } from '@/utils/toast';
 
-import { useAction } from './useAction';
+import { useFlippingAction } from './useAction';
 
 const FULL = 409;
 
@@ -81,11 +82,23 @@ function lineChoice(session: Session, now: number): Choice | undefined {
     : { label: 'Join waiting list', act: wait };
 }
 
+async function carryOut({ act }: Choice, session: Session) {
+  try {
+    await act?.(session);
+  } catch (error) {
+    // Only the answer may have been lost, so ask what stands now.
+    if (!isRefusal(error)) {
+      refreshSchedule();
+    }
+    throw error;
+  }
+}
+
 /** Props for a session's main button, and for its waiting-list one where that applies. */
 export function useSeat(session: Session, now: number) {
   const online = useOnline();
-  const seat = useAction(async (choice: Choice) => choice.act?.(session));
-  const line = useAction(async (choice: Choice) => choice.act?.(session));
+  const seat = useFlippingAction(carryOut);
+  const line = useFlippingAction(carryOut);
 
   const propsOf = (choice: Choice, action: typeof seat) => ({
     label: choice.label,
@@ -93,7 +106,7 @@ export function useSeat(session: Session, now: number) {
     look: choice.primary ? ('primary' as const) : ('outline' as const),
     disabled: !online || !choice.act,
     busy: action.busy,
-    onPress: () => action.run(choice),
+    onPress: () => action.run(choice, session),
   });
   const second = lineChoice(session, now);
   return {

@@ -15,10 +15,12 @@ import { tell } from '@/utils/toast';
 export function AddWalkIn({ route, navigation }: PageProps<'AddWalkIn'>) {
   const { sessionId } = route.params;
   const [name, setName] = useState('');
+  const [pickedId, setPickedId] = useState<string>();
   const query = useMemo(() => ({ sessionId, name }), [sessionId, name]);
   const candidates = useRemote(walkInCandidates, query);
 
   const adding = useAction(async ({ userId, displayName }: Person) => {
+    setPickedId(userId);
     await mark(sessionId, userId, 'walk_in');
     tell(`${displayName} is in as a walk-in.`);
     if (navigation.isFocused()) {
@@ -35,6 +37,7 @@ export function AddWalkIn({ route, navigation }: PageProps<'AddWalkIn'>) {
         renderItem={person => (
           <ListRow
             title={person.displayName}
+            busy={adding.busy && person.userId === pickedId}
             onPress={() => adding.run(person)}
           />
         )}

@@ -94,6 +94,7 @@ export function ImportPreview({ navigation }: PageProps<'ImportPreview'>) {
         <Row wrap style={[styles.footer, { paddingBottom }]}>
           <Button
             block
+            grow
             label={tickAll ? 'Tick all' : 'Untick all'}
             onPress={() =>
               tickLines(
@@ -108,7 +109,7 @@ export function ImportPreview({ navigation }: PageProps<'ImportPreview'>) {
             label={`Import ${countOf(chosen.length, 'race')}`}
             disabled={chosen.length === 0}
             busy={importing.busy}
-            style={styles.confirm}
+            grow
             onPress={() => importing.run()}
           />
         </Row>
@@ -123,5 +124,4 @@ const styles = StyleSheet.create({
     paddingTop: 12,
     backgroundColor: palette.white,
   },
-  confirm: { flexGrow: 1 },
 });

@@ -31,11 +31,11 @@ export function JoinClub({ navigation }: PageProps<'JoinClub'>) {
             label="I'm setting up a new club"
             onPress={() => navigation.navigate('FoundClub')}
           />
-          <Button look="link" label="Sign out" onPress={signOut} />
+          <Button look="link" label="Sign out" {...signOut} />
           <Button
             look="link"
             label="Request data deletion"
-            onPress={requestDeletion}
+            {...requestDeletion}
           />
         </>
       }>

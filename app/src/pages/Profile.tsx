@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { AppVersion } from '@/components/AppVersion';
 import { ListRow, RowCard } from '@/components/ListRow';
 import { NotificationSettings } from '@/components/NotificationSettings';
 import { Page, PageScroll } from '@/components/Page';
 import { Column } from '@/components/Stack';
 import { Heading, Text } from '@/components/Text';
-import { appVersion } from '@/device/appVersion';
 import { useLeaving } from '@/hooks/useLeaving';
+import { useRemote } from '@/hooks/useRemote';
 import { isAdmin, useMember } from '@/stores/account';
 import { club } from '@/stores/club';
 import { useUnreadCount } from '@/stores/notices';
@@ -20,9 +21,9 @@ export function Profile() {
   const member = useMember();
   const unread = useUnreadCount();
   const { signOut, requestDeletion } = useLeaving();
-  const group = club
-    .useSnapshot()
-    .data?.groups.find(({ id }) => id === member.groupId);
+  const group = useRemote(club).data?.groups.find(
+    ({ id }) => id === member.groupId,
+  );
 
   return (
     <Page>
@@ -63,16 +64,14 @@ export function Profile() {
             detail={member.email}
             onPress={() => navigate('PasswordForm')}
           />
-          <ListRow title="Sign out" onPress={signOut} />
+          <ListRow title="Sign out" {...signOut} />
           <ListRow
             title="Request data deletion"
             tone="red"
-            onPress={requestDeletion}
+            {...requestDeletion}
           />
         </RowCard>
-        <Text variant="tiny" centered>
-          Running Club {appVersion()}
-        </Text>
+        <AppVersion />
       </PageScroll>
     </Page>
   );

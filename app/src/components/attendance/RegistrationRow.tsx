@@ -1,7 +1,7 @@
 import type { Registration, RegistrationStatus } from '@running-club/core';
 import { StyleSheet } from 'react-native';
 
-import { useAction } from '@/hooks/useAction';
+import { useFlippingAction } from '@/hooks/useAction';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { mark } from '@/stores/attendance';
 import { space } from '@/style/shape';
@@ -50,7 +50,7 @@ export function RegistrationRow({
 }: Props) {
   const { userId, displayName, status } = entry;
   const stacked = useIsCramped();
-  const marking = useAction((next: RegistrationStatus) =>
+  const marking = useFlippingAction((next: RegistrationStatus) =>
     mark(sessionId, userId, next),
   );
   const marks = (completed ? MARKS_AFTERWARDS : MARKS)[status];

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { monthOf, phoneToday } from '@/utils/dates';
 
-import { Button } from '../Button';
 import { Chips } from '../Chips';
 import { Popup } from '../Popup';
 import { MonthCalendar } from './MonthCalendar';
@@ -48,7 +47,10 @@ export function DatePicker({ title, value, min, max, ...on }: Props) {
   const columns = useIsCramped() ? 3 : 4;
 
   return (
-    <Popup title={step === 'month' ? year : title} onDismiss={on.onDismiss}>
+    <Popup
+      title={step === 'month' ? year : title}
+      dismiss="Close"
+      onDismiss={on.onDismiss}>
       {step === 'year' && (
         <Chips
           label="Year"
@@ -85,7 +87,6 @@ export function DatePicker({ title, value, min, max, ...on }: Props) {
           })}
         />
       )}
-      <Button block label="Close" onPress={on.onDismiss} />
     </Popup>
   );
 }

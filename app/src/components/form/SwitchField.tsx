@@ -11,13 +11,14 @@ interface RowProps {
   label: string;
   hint?: string;
   value: boolean;
+  busy?: boolean;
   disabled?: boolean;
   onChange(value: boolean): void;
 }
 
-export function SwitchRow({ label, hint, onChange, ...state }: RowProps) {
+export function SwitchRow({ label, hint, busy, onChange, ...state }: RowProps) {
   return (
-    <ListRow title={label} detail={hint}>
+    <ListRow title={label} detail={hint} busy={busy}>
       <Switch
         aria-label={label}
         color={palette.greenText}

@@ -3,13 +3,13 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CloudUploadIcon, TriangleAlertIcon } from '@/assets/icons';
-import { useIsNarrow } from '@/hooks/useIsCramped';
+import { useIsCramped, useIsNarrow } from '@/hooks/useIsCramped';
 import type { LoggedRace } from '@/stores/raceView';
 import { palette } from '@/style/palette';
 import { space } from '@/style/shape';
 import { shortDay } from '@/utils/dates';
 
-import { Fill, Row } from '../Stack';
+import { Column, Fill, Row } from '../Stack';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { BibThumb } from './BibThumb';
@@ -34,6 +34,7 @@ export const RaceRow = memo(function RaceRowContent({
   isPr,
   onOpen,
 }: Props) {
+  const stacked = useIsCramped();
   const resultBelow = useIsNarrow() || race.name.length > LONG_NAME;
   const status = sendStatus(race);
   const StatusIcon = race.refusal ? TriangleAlertIcon : CloudUploadIcon;
@@ -64,12 +65,12 @@ export const RaceRow = memo(function RaceRowContent({
         <BibThumb bib={race.bib} />
         <Fill gap={0}>
           <Text variant="strong">{race.name}</Text>
-          <Row wrap gap={0}>
+          <Column gap={0} style={!stacked && styles.across}>
             <Text variant="caption" tone="soft" style={styles.caption}>
               {shortDay(race.date)} · {race.distanceLabel}
             </Text>
             {resultBelow && result}
-          </Row>
+          </Column>
         </Fill>
         {!resultBelow && result}
       </Row>
@@ -93,6 +94,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: palette.faint,
   },
+  across: { flexDirection: 'row', alignItems: 'flex-start' },
   caption: { flexGrow: 1, flexShrink: 1, paddingRight: 4 },
   status: { marginLeft: 54 + space.tight },
 });
