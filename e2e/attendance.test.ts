@@ -86,18 +86,26 @@ async function startAtTheGate({ registered }) {
 }
 
 test.each([
-  ['over the WebSocket', false],
-  ['with the WebSocket blocked', true],
-])('acceptance check 6: valid scan, %s', async (_, blockSocket) => {
+  ['over the WebSocket', false, 3000],
+  // The list is then asked for every 3 seconds, and its answer takes time too.
+  ['with the WebSocket blocked', true, 3000 + 1500],
+])('acceptance check 6: valid scan, %s', async (_, blockSocket, limitMs) => {
   const { club, manager, openList, statuses } = await startAtTheGate({
     registered: true,
   });
   const second = await openList(club.admin, { blockSocket });
   await second.find('group', 'Robin: Registered').waitFor();
 
+  const answered = manager.page.waitForResponse('**/checkin').then(Date.now);
+  const shown = second.page.waitForFunction(
+    () =>
+      globalThis.document.querySelector('[aria-label="Robin: Present"]') &&
+      Date.now(),
+  );
   await manager.tap('Scan');
   await manager.see('Present: Robin');
-  await second.find('group', 'Robin: Present').waitFor();
+  const delay = (await (await shown).jsonValue()) - (await answered);
+  expect(delay).toBeLessThanOrEqual(limitMs);
   expect(await statuses()).toEqual(['present']);
 });
 

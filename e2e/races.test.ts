@@ -53,6 +53,44 @@ test('acceptance check 4: group results', async () => {
   expect(await app.page.getByText('49:00').count()).toBe(0);
 });
 
+test('a race picked from the group ranks its public times and highlights mine', async () => {
+  const { app, club, runner } = await startRunner();
+  const [bea, cal] = [await club.addMember('Bea'), await club.addMember('Cal')];
+  await club.addGroup('Pacers', [bea, cal]);
+  await addRace(runner, { isPublic: true });
+  await addRace(runner, { name: 'Secret 5K', date: '2024-06-01' });
+  await addRace(bea, { officialTimeSec: 1400, isPublic: true });
+  await addRace(bea, { name: 'Town 5K', date: '2024-07-06', isPublic: true });
+  await addRace(cal, { officialTimeSec: 1300 });
+  await app.tap('Group results');
+  await app.see('Join a group to compare');
+  await app.tap('Choose a group');
+  await app.tap('Pacers', 'radio');
+  await app.tap('Save');
+
+  await app.tap('By race', 'radio');
+  await expect
+    .poll(() => app.find('button', /runners?$/).allInnerTexts())
+    .toEqual([
+      'Town 5K\n6 Jul 2024 · 5K · 1 runner',
+      'Park 5K\n4 May 2024 · 5K · 2 runners',
+    ]);
+  await app.tap(/^Park 5K.*2 runners/);
+  await app.find('heading', 'Park 5K').waitFor();
+  await app.see('(you)');
+  const lines = app.page.locator('div', { hasText: /^\d\D+[\d:]+\/km$/ });
+  const rows = await lines.evaluateAll(found =>
+    found.flatMap(row => {
+      const ground = globalThis.getComputedStyle(row).backgroundColor;
+      return ground === 'rgba(0, 0, 0, 0)' ? [] : [[row.innerText, ground]];
+    }),
+  );
+  expect(rows).toEqual([
+    ['1\nBea\n23:20\n4:40/km', 'rgb(255, 255, 255)'],
+    ['2\nRobin Runner (you)\n25:00\n5:00/km', 'rgb(254, 255, 156)'],
+  ]);
+});
+
 test('acceptance check 11: offline race edit', async () => {
   const { app, runner, openAs } = await startRunner();
   await app.see('No races yet');
@@ -70,14 +108,9 @@ test('a file is questioned, corrected and imported, and makes no twins the secon
   const { app, runner } = await startRunner();
   async function chooseFile(link) {
     await app.tap(link);
-    const chooser = app.page.waitForEvent('filechooser');
-    await app.tap('Choose a file');
-    const buffer = Buffer.from(
+    await app.chooseFile(
       'Name,Date,Distance,Time\nSpring,03/04/2024,5K,25:10\nFell,07/08/2024,12 km,DNF\n',
     );
-    await (
-      await chooser
-    ).setFiles({ name: 'log.csv', mimeType: 'text/csv', buffer });
     await app.tap('Day first');
   }
   await chooseFile('Import from a file');

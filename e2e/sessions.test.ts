@@ -4,18 +4,12 @@ import { expect, test } from 'vitest';
 import { ok, PASSWORD, register } from '../server/test/club';
 import { startWorld } from './browser';
 
-async function createAccount(app, email) {
-  await app.tap('Create an account');
-  await app.fill({ 'E-mail': email, Password: PASSWORD });
-  await app.tap('Create account');
-}
-
 test('from an empty server to a founded club and a booked seat', async () => {
   const { open, server } = await startWorld();
   // Just after midnight, so that the form's 18:30 today is still ahead.
   server.clock.set('2027-02-01T00:30:00Z');
   const organiser = await open();
-  await createAccount(organiser, 'ada@example.org');
+  await organiser.createAccount('ada@example.org', PASSWORD);
   await organiser.tap("I'm setting up a new club");
   await organiser.fill({
     'Setup code': server.setupCode,
@@ -37,7 +31,7 @@ test('from an empty server to a founded club and a booked seat', async () => {
   await organiser.tap('Save');
 
   const runner = await open();
-  await createAccount(runner, 'robin@example.org');
+  await runner.createAccount('robin@example.org', PASSWORD);
   await runner.fill({
     'Your name': 'Robin',
     'Join code': joinCode.toLowerCase(),
@@ -120,4 +114,73 @@ test('a season of Tuesdays and Thursdays: one date skipped, the rest moved', asy
   expect(
     moved.map(({ date, startTime }) => `${weekdayOf(date)} ${startTime}`),
   ).toEqual([4, 2, 4, 2, 4, 2, 4].map(day => `${day} 19:00`));
+});
+
+test('a refused form scrolls back to the choice that is missing', async () => {
+  const world = await startWorld();
+  const club = await world.foundClub();
+  await club.addSite('Hilltop');
+  const app = await world.openAs(club.admin, { height: 500 });
+  await app.tab('Manage');
+  await app.tap('New session');
+  await app.fill({ Title: 'Tempo', Notes: 'Bring water.' });
+  const siteTop = async () =>
+    (await app.find('radio', 'Hilltop').boundingBox()).y;
+  expect(await siteTop()).toBeLessThan(50);
+  await app.tap('Save');
+  await expect.poll(siteTop).toBeGreaterThan(50);
+  await app.see('Choose a site');
+});
+
+test('past sessions say how each went', async () => {
+  const { server, foundClub, openAs } = await startWorld();
+  const club = await foundClub();
+  const runner = await club.addMember();
+  const [came, missed] = await Promise.all(
+    ['Hills', 'Tempo', 'Not booked'].map(title => club.addSession({ title })),
+  );
+  await register(runner, came);
+  await register(runner, missed);
+  server.clock.set(came.startAt);
+  await ok(
+    club.manager.put(`/sessions/${came.id}/registrations/${runner.id}`, {
+      status: 'present',
+    }),
+  );
+  server.clock.advance(DAY_MS);
+  await server.runJobs();
+
+  const app = await openAs(runner);
+  await app.tab('Sessions');
+  await app.tap('My past sessions');
+  await app.see('You came to 1 of your last 2 sessions.');
+  await app.find('button', /^Hills.*Present$/).waitFor();
+  await app.tap(/^Tempo.*Absent$/);
+  await app.see('Marked absent');
+});
+
+test('a calendar link lists my seats until it is replaced or turned off', async () => {
+  const world = await startWorld();
+  const club = await world.foundClub();
+  const runner = await club.addMember();
+  await register(runner, await club.addSession());
+  const app = await world.openAs(runner);
+  const shownLink = () => app.page.getByText(/^http.*\.ics$/).textContent();
+  await app.tab('Sessions');
+  await app.tap('My sessions in my calendar');
+  await app.tap('Make my link');
+  const first = await shownLink();
+  expect(await (await fetch(first)).text()).toContain('SUMMARY:Track night');
+
+  await app.tap('Replace the link');
+  await app.tap('Replace');
+  await expect.poll(shownLink).not.toBe(first);
+  const second = await shownLink();
+  expect((await fetch(first)).status).toBe(404);
+  expect((await fetch(second)).status).toBe(200);
+
+  await app.tap('Turn off the link');
+  await app.tap('Turn off');
+  await app.see('Make my link');
+  expect((await fetch(second)).status).toBe(404);
 });

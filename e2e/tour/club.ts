@@ -27,7 +27,7 @@ export async function seedDemoClub(server) {
 }
 
 /** The longest name, bib and time that a race can have. */
-export const addLongestRace = runner =>
+export const addLongestRace = (runner, fields = {}) =>
   addRace(runner, {
     name: LONG_RACE_NAME,
     date: '2027-02-28',
@@ -35,4 +35,5 @@ export const addLongestRace = runner =>
     distanceKm: 160.9,
     officialTimeSec: 86_399,
     isPublic: true,
+    ...fields,
   });

@@ -15,7 +15,7 @@ export async function takeTour(server, openApp, visit) {
       await app.see(text);
       await visit({ route, name, page: app.page });
     }
-    await leg({ app, stop, club });
+    await leg({ app, stop, club, server });
     await app.context.close();
   }
 }

@@ -18,7 +18,7 @@ const forgetServerAddress = () =>
     };
   });
 
-export async function arriving({ app, stop }) {
+export async function arriving({ app, stop, server }) {
   await stop('SignIn', 'sign-in', 'On your marks');
   await app.tap('Forgot your password?');
   await stop('ResetPassword', 'reset-password', 'Reset your password');
@@ -30,6 +30,23 @@ export async function arriving({ app, stop }) {
   await stop('JoinClub', 'join', 'Find your club');
   await app.tap("I'm setting up a new club");
   await stop('FoundClub', 'found-club', 'Setup code');
+  await app.fill({
+    'Setup code': server.setupCode,
+    'Club name': 'Marshwood Valley Harriers (made-up)',
+    'Your name': 'Wilhelmina Featherstonehaugh',
+  });
+  await app.tap('Create club');
+  await stop('Races', 'races-empty', 'Set up the club');
+  await app.tap('Group results');
+  await stop('GroupResults', 'no-group', 'Join a group to compare');
+  await app.tap('Back');
+  await app.tab('Sessions');
+  await stop('Sessions', 'sessions-empty', 'No sessions in the next');
+  await app.tab('Reports');
+  await stop('Reports', 'reports-empty', 'Nothing to report yet');
+  await app.tab('Profile');
+  await app.tap('Request data deletion');
+  await stop('Profile', 'deletion', 'Delete your account and data?');
   await app.tap('Cancel');
   await app.tap('Sign out');
   await app.see('On your marks');
