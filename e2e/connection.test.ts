@@ -114,7 +114,7 @@ test('a failed sign-up offers a retry, and a lost answer is made good', async ()
 });
 
 test('a race saved on a broken link is kept, and arrives once', async () => {
-  const { app, link, names } = await startOnLink();
+  const { app, link, names, spinner } = await startOnLink();
   await app.tab('Races');
   link.fault = 'losesAnswers';
   await app.addRace('Valley run', '2600');
@@ -125,7 +125,10 @@ test('a race saved on a broken link is kept, and arrives once', async () => {
   await app.see('unexpected answer');
 
   link.fault = 'none';
+  const release = link.hold();
   await app.tap('Try again');
+  await spinner.waitFor();
+  release();
   await app.page.getByText('Not sent yet').waitFor({ state: 'detached' });
   expect(await names()).toEqual(['Park 5K', 'Valley run']);
 });

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 import { isAdmin, useMember } from '@/stores/account';
 import { club } from '@/stores/club';
+import { space } from '@/style/shape';
 
 import { Button } from './Button';
 import { ClippedNote } from './Notes';
@@ -22,7 +24,7 @@ export function FirstSteps() {
       <Text>
         Add the place where you train, then give your runners the join code.
       </Text>
-      <Row>
+      <Row style={styles.action}>
         <Button
           look="primary"
           label="Set up the club"
@@ -32,3 +34,7 @@ export function FirstSteps() {
     </ClippedNote>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { marginTop: space.tight },
+});

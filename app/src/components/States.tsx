@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useAction } from '@/hooks/useAction';
 import { useOnline } from '@/stores/connection';
 import { palette } from '@/style/palette';
 import { space } from '@/style/shape';
@@ -48,6 +49,10 @@ interface LoadProps {
 /** The loading, failed and out-of-date states of something from the server. */
 export function LoadState({ of: { data, error, refresh } }: LoadProps) {
   const online = useOnline();
+  const { run, busy } = useAction(async () => refresh());
+  const tryAgain = (
+    <Button label="Try again" busy={busy} onPress={() => run()} />
+  );
   if (data === undefined && !online) {
     return (
       <Empty title="No connection" hint="This loads once you're online." />
@@ -56,7 +61,7 @@ export function LoadState({ of: { data, error, refresh } }: LoadProps) {
   if (data === undefined) {
     return error ? (
       <Empty title="That didn't load" hint={error}>
-        <Button label="Try again" onPress={refresh} />
+        {tryAgain}
       </Empty>
     ) : (
       <Spinner />
@@ -67,7 +72,7 @@ export function LoadState({ of: { data, error, refresh } }: LoadProps) {
       <Fill>
         <Text variant="small">{error} This may be out of date.</Text>
       </Fill>
-      <Button label="Try again" onPress={refresh} />
+      {tryAgain}
     </Row>
   ) : null;
 }
