@@ -22,7 +22,7 @@ export function ImportLineRow(props: { line: ImportLine; onCorrect(): void }) {
     date && fullDay(date),
     distanceKm && distanceLabel(distanceKm),
     officialTimeSec && formatTime(officialTimeSec),
-    bib && `bib ${bib}`,
+    bib && `bib\u00a0${bib}`,
   ];
   return (
     <Column style={[styles.row, !stacked && styles.across]}>
