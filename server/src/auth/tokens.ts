@@ -5,6 +5,7 @@ import {
 } from '@running-club/core';
 import { createSigner, createVerifier } from 'fast-jwt';
 import type { ExpressionBuilder } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { randomUUID } from 'node:crypto';
 
 import type { Clock } from '../clock';
@@ -41,6 +42,11 @@ export function createTokens(key: string, clock: Clock) {
     algorithms: ['HS256'],
     ignoreExpiration: true,
   });
+  // A token comes many times, and checking its signature is a tenth of a request.
+  const genuine = new LRUCache<string, Claims>({
+    max: 5000,
+    memoMethod: token => verifyJwt(token),
+  });
   const successorKey = sign(key, 'refresh');
 
   function pair(sid: string, refreshToken: string): TokenPair {
@@ -52,7 +58,7 @@ export function createTokens(key: string, clock: Clock) {
     /** The sign-in that a genuine, unexpired access token names. */
     signInIdOf(accessToken: string): string | undefined {
       try {
-        const { sid, exp }: Claims = verifyJwt(accessToken);
+        const { sid, exp } = genuine.memo(accessToken);
         return clock.now() < exp * 1000 ? sid : undefined;
       } catch {
         return undefined;
