@@ -121,3 +121,14 @@ describe('limits', () => {
     );
   });
 });
+
+test('open apps hear when a group is added, renamed or deleted', async () => {
+  const { club, runner } = t;
+  const live = await goLive(runner);
+  const { id } = await club.addGroup('Swifts');
+  await live.receives({ type: 'schedule' });
+  await ok(club.admin.patch(`/groups/${id}`, { name: 'Swallows' }));
+  await live.receives({ type: 'schedule' });
+  await ok(club.admin.delete(`/groups/${id}`));
+  await live.receives({ type: 'schedule' });
+});

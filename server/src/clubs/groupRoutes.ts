@@ -20,7 +20,7 @@ async function lockGroup(db: Db, clubId: string, id: string): Promise<Group> {
 }
 
 /** Call it with the club locked. */
-async function saveGroup({ db }: Work, group: Group): Promise<Group> {
+async function saveGroup({ db, announce }: Work, group: Group): Promise<Group> {
   await requireRoomFor(db, 'groups', group);
   await db
     .insertInto('groups')
@@ -29,6 +29,7 @@ async function saveGroup({ db }: Work, group: Group): Promise<Group> {
       conflict.column('id').doUpdateSet({ name: group.name }),
     )
     .execute();
+  announce('schedule', group.clubId);
   return group;
 }
 
@@ -83,6 +84,7 @@ export const groupRoutes: Routes = async (app, { db, transact }) => {
           .where('groupId', '=', id)
           .execute();
         await work.db.deleteFrom('groups').where('id', '=', id).execute();
+        work.announce('schedule', clubId);
         members.forEach(member => work.announce('account', member.id));
       });
       return reply.code(204).send(null);
