@@ -1,6 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 
-import { ok, PASSWORD } from '../server/test/club';
+import { addRace, ok, PASSWORD } from '../server/test/club';
 import { startWorld } from './browser';
 
 test("a club's first day: its site, group and join code", async () => {
@@ -53,6 +54,7 @@ test('an admin changes a member, renames and deletes a group, and removes the me
   const club = await world.foundClub();
   await club.addGroup('Pacers');
   const runner = await club.addMember('Robin');
+  await addRace(runner, { name: 'Last Hurrah' });
   const robin = await world.openAs(runner);
   await robin.tab('Profile');
   const admin = await world.openAs(club.admin);
@@ -89,4 +91,9 @@ test('an admin changes a member, renames and deletes a group, and removes the me
   await robin.see('Find your club');
   await admin.find('button', /^Max Manager/).waitFor();
   expect(await admin.find('button', /^Robin/).count()).toBe(0);
+
+  const download = robin.page.waitForEvent('download');
+  await robin.tap('Export my races');
+  const exported = readFileSync(await (await download).path(), 'utf8');
+  expect(exported).toContain('Last Hurrah');
 });

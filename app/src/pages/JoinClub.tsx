@@ -3,15 +3,20 @@ import { joinSchema } from '@running-club/core';
 import { Button } from '@/components/Button';
 import { keyboards, TextField } from '@/components/form/TextField';
 import { Welcome } from '@/components/Welcome';
+import { useAction } from '@/hooks/useAction';
 import { useLeaving } from '@/hooks/useLeaving';
 import { useRemote } from '@/hooks/useRemote';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { joinClub, me } from '@/stores/account';
+import { exportRaces } from '@/stores/raceFiles';
 import type { PageProps } from '@/type/routes';
 
 export function JoinClub({ navigation }: PageProps<'JoinClub'>) {
   const account = useRemote(me).data;
   const { signOut, requestDeletion } = useLeaving();
+  const exporting = useAction(exportRaces);
+  // A name is given on joining, so only a former member has one here.
+  const wasMember = !!account?.displayName;
   const form = useSchemaForm({
     schema: joinSchema,
     initial: { displayName: account?.displayName ?? '', joinCode: '' },
@@ -31,6 +36,14 @@ export function JoinClub({ navigation }: PageProps<'JoinClub'>) {
             label="I'm setting up a new club"
             onPress={() => navigation.navigate('FoundClub')}
           />
+          {wasMember && (
+            <Button
+              look="link"
+              label="Export my races"
+              busy={exporting.busy}
+              onPress={() => exporting.run()}
+            />
+          )}
           <Button look="link" label="Sign out" {...signOut} />
           <Button
             look="link"
