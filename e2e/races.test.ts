@@ -129,3 +129,15 @@ test('a file is questioned, corrected and imported, and makes no twins the secon
   await app.see('Already in your log.');
   expect(await app.find('button', 'Import 0 races').isDisabled()).toBe(true);
 });
+
+test('a file that names no alphabet says how to put its accents right', async () => {
+  const { app } = await startRunner();
+  await app.tap('Import from a file');
+  await app.chooseFile(
+    Buffer.from('Name,Date,km,Time\nKöln,2024-04-03,5,25:10\n', 'latin1'),
+  );
+  await app.see('Köln');
+  await app.see('save it as "CSV UTF-8"');
+  await app.tap('Import 1 race');
+  await app.see('1 race imported.');
+});

@@ -52,12 +52,13 @@ export function ImportPreview({ navigation }: PageProps<'ImportPreview'>) {
   if (!draft) {
     return null;
   }
-  const { rows, leftOut } = draft.preview;
+  const { rows, leftOut, note } = draft.preview;
   const problems = lines.filter(line => line.problem).length;
   const summary = [
     `${countOf(rows.length, 'run')} in ${draft.fileName}.`,
     leftOut > 0 && `Left out: ${countOf(leftOut, 'row')} of other sports.`,
     problems > 0 && `${countOf(problems, 'line')} to edit or skip.`,
+    note,
   ];
   const tickAll = chosen.length < lines.filter(line => line.race).length;
 
