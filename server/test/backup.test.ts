@@ -1,8 +1,10 @@
+import { sql } from 'kysely';
 import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 
 import { backUp, restore } from '../src/db/backup';
+import { openDatabase } from '../src/db/open';
 import { readSettings } from '../src/settings';
 import { addRace, foundClub, ok, register, signUp } from './club';
 import { runCli, scratchDatabase, scratchDirectory } from './process';
@@ -80,4 +82,14 @@ test('a wrong DATA_DIR gives an error, and no empty backup', async () => {
     backUp({ DATA_DIR }, join(DATA_DIR, 'club.backup')),
   ).rejects.toThrow(DATA_DIR);
   expect(readdirSync(DATA_DIR)).toEqual([]);
+});
+
+test('a database from a newer version is refused, with the way back', async () => {
+  const { env, server } = await backedUpClub();
+  await sql`insert into kysely_migration values ('9999-later', '2099-01-01')`.execute(
+    server.db,
+  );
+  await expect(openDatabase(readSettings(env))).rejects.toThrow(
+    'newer version',
+  );
 });

@@ -52,6 +52,8 @@ async function runPostgresTool(tool: string, address: string, args: string[]) {
     url.searchParams.get('password') ?? decodeURIComponent(url.password);
   url.password = '';
   url.searchParams.delete('password');
+  // These tools read a + as a plus, not as a space.
+  url.search = url.search.replaceAll('+', '%20');
   await promisify(execFile)(
     tool,
     [

@@ -16,6 +16,12 @@ export async function migrate({
   };
   const provider = { getMigrations: async () => migrations };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  // Kysely calls this "corrupted", which would send an operator looking for damage.
+  if (/previously executed migration .* is missing/.test(String(error))) {
+    throw new Error(
+      'A newer version has upgraded this database. Run that version, or restore a backup from before it.',
+    );
+  }
   if (error) {
     throw error;
   }
