@@ -25,6 +25,7 @@ const SIGNALS_PER_MESSAGE = 150;
 export class SignalBus {
   private readonly pending = new Set<Signal>();
   private timer?: NodeJS.Timeout;
+  private sending = Promise.resolve();
   private closed = false;
 
   constructor(
@@ -58,9 +59,14 @@ export class SignalBus {
     return this.flush();
   }
 
-  private async flush() {
+  /** In turn, so that closing waits for signals that are already on their way. */
+  private flush() {
     clearTimeout(this.timer);
     this.timer = undefined;
+    return (this.sending = this.sending.then(() => this.sendPending()));
+  }
+
+  private async sendPending() {
     const signals = [...this.pending];
     this.pending.clear();
     try {

@@ -5,8 +5,8 @@ import { foundClub, ok, register, request } from '../club';
 import { follow, goLive } from '../liveClient';
 import { scratchDatabase, startProcess } from '../process';
 import { expectExactRush } from '../rush';
-import { queryTestCluster } from '../standIn';
-import { mark, noticesOf, refused, startFrozen, viewOf } from '../support';
+import { queryTestCluster, startStandIn } from '../standIn';
+import { mark, noticesOf, NOW, refused, startFrozen, viewOf } from '../support';
 
 async function startPair() {
   const env = await scratchDatabase();
@@ -33,6 +33,19 @@ test('a live list hears of a mark made on another server', async () => {
     { type: 'registrations', sessionId: session.id },
     { type: 'seats', seatsTaken: 1 },
   );
+});
+
+test('a change made just before a server stops is still heard on the other', async () => {
+  const env = await scratchDatabase();
+  const staying = await startFrozen({ env });
+  const club = await foundClub(staying);
+  const live = await goLive(club.manager);
+  const leaving = await startStandIn({ env, now: NOW });
+  await ok(
+    club.admin.via(leaving).post('/updates', { title: 'Bye', body: 'Now' }),
+  );
+  await leaving.close();
+  await live.receives({ type: 'notices' });
 });
 
 test('jobs happen once, however many servers run them', async () => {
