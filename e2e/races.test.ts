@@ -78,7 +78,9 @@ test('a race picked from the group ranks its public times and highlights mine', 
   await app.tap(/^Park 5K.*2 runners/);
   await app.find('heading', 'Park 5K').waitFor();
   await app.see('(you)');
-  const lines = app.page.locator('div', { hasText: /^\d\D+[\d:]+\/km$/ });
+  const lines = app.page
+    .locator('div', { hasText: /^\d\D+[\d:]+\/km$/ })
+    .filter({ visible: true });
   const rows = await lines.evaluateAll(found =>
     found.flatMap(row => {
       const ground = globalThis.getComputedStyle(row).backgroundColor;
